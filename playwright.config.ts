@@ -1,0 +1,26 @@
+import { defineConfig } from '@playwright/test';
+
+export default defineConfig({
+  testDir: 'tests/browser',
+  fullyParallel: true,
+  workers: '100%',
+  timeout: 120_000,
+  expect: { timeout: 15_000 },
+  reporter: 'list',
+  use: {
+    locale: 'en-GB',
+    timezoneId: 'Europe/Paris',
+    hasTouch: true,
+    actionTimeout: 15_000,
+    screenshot: 'only-on-failure',
+    launchOptions: { executablePath: process.env.CHROMIUM_PATH },
+  },
+  projects: [
+    { name: 'phone', grepInvert: /@tablet/, use: { viewport: { width: 360, height: 740 } } },
+    {
+      name: 'tablet',
+      grep: /acceptance \d|@both|@tablet/,
+      use: { viewport: { width: 1180, height: 820 } },
+    },
+  ],
+});

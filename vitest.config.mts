@@ -1,0 +1,15 @@
+import { fileURLToPath } from 'node:url';
+import { defineConfig } from 'vitest/config';
+
+const folder = (name: string): string => fileURLToPath(new URL(name, import.meta.url));
+
+export default defineConfig({
+  resolve: { alias: { '@': folder('src'), '@tests': folder('tests') } },
+  test: {
+    include: ['{src,tools,tests}/**/*.test.ts'],
+    exclude: ['**/*.phone.test.ts'],
+    env: { TZ: 'Europe/Paris' },
+    setupFiles: ['tests/support/seedProperties.ts'],
+    testTimeout: 60_000,
+  },
+});
