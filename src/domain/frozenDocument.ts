@@ -1,0 +1,73 @@
+// An issued document holds its own copy of everything that it prints. The PDF, the XML and a whole
+// credit note copy these figures and words, and never work them out again.
+import type { Address } from './address';
+import type { Company } from './company';
+import type { CustomerDetails } from './customer';
+import type { IsoDate } from './dates';
+import type { Cents } from './money';
+import type { Subsidy } from './quote';
+import type { PricedLine, WordsLine } from './quoteLine';
+import type { Signature } from './signature';
+import type { Totals } from './totals';
+import type { VatTreatment } from './vat';
+
+export const SNAPSHOT_VERSION = 1;
+
+export type Seller = Omit<Company, 'markupPct' | 'defaultVat' | 'quoteValidityDays'>;
+export type Buyer = Omit<CustomerDetails, 'notes'>;
+
+export type FrozenPricedLine = Omit<PricedLine, 'costHt' | 'indicative' | 'sourceId'> & {
+  totalHt: Cents;
+};
+export type FrozenLine = FrozenPricedLine | WordsLine;
+
+/** A paragraph of terms or legal wording, in French. */
+export interface Mention {
+  /** Names the paragraph for the XML and for tests. */
+  key: string;
+  title: string;
+  text: string;
+}
+
+export interface DocumentReference {
+  number: string;
+  issueDate: IsoDate;
+}
+
+interface FrozenBase extends DocumentReference {
+  version: typeof SNAPSHOT_VERSION;
+  seller: Seller;
+  buyer: Buyer;
+  siteAddress: Address | null;
+  subject: string;
+  lines: FrozenLine[];
+  vatTreatment: VatTreatment;
+  /** The whole-document discount, already taken off `totals`. */
+  discountHt: Cents;
+  totals: Totals;
+  subsidies: Subsidy[];
+  /** When the work was, or is planned to be, finished. */
+  completionDate: IsoDate;
+  mentions: Mention[];
+}
+
+export interface FrozenQuote extends FrozenBase {
+  kind: 'quote';
+  revision: number;
+  validUntil: IsoDate;
+  deposit: Totals | null;
+  signature: Signature | null;
+}
+
+export type InvoiceKind = 'invoice' | 'deposit' | 'balance' | 'creditNote';
+
+/** A credit note's amounts are positive, like those of the invoice that it takes back. */
+export interface FrozenInvoice extends FrozenBase {
+  kind: InvoiceKind;
+  dueDate: IsoDate;
+  quote: DocumentReference | null;
+  /** The invoice that a credit note takes back, or the deposits that a balance deducts. */
+  cites: DocumentReference[];
+}
+
+export type FrozenDocument = FrozenQuote | FrozenInvoice;
