@@ -1,0 +1,10 @@
+import { CryptoDigestAlgorithm, digest, randomUUID } from 'expo-crypto';
+import type { Hashing } from '@/services/ports';
+
+export const hashing: Hashing = {
+  uuid: () => randomUUID(),
+  async sha256(bytes) {
+    const hash = new Uint8Array(await digest(CryptoDigestAlgorithm.SHA256, bytes));
+    return Array.from(hash, (byte) => byte.toString(16).padStart(2, '0')).join('');
+  },
+};

@@ -1,0 +1,24 @@
+import { join } from 'node:path';
+import type { Ports } from '@/services/ports';
+import { clock } from './clock.node';
+import { contacts } from './contacts.web';
+import { createDatabases } from './databases.node';
+import { fonts } from './fonts.node';
+import { hashing } from './hashing.node';
+import { images } from './images.node';
+import { createOutbox } from './outbox.node';
+import { createVault } from './vault.node';
+
+/** A device whose storage is one existing folder, for tools and tests. */
+export function createPorts(folder: string): Ports {
+  return {
+    clock,
+    contacts,
+    databases: createDatabases(folder),
+    fonts,
+    hashing,
+    images,
+    outbox: createOutbox(join(folder, 'outbox')),
+    vault: createVault(folder),
+  };
+}

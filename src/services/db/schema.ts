@@ -1,0 +1,35 @@
+import type { Kysely } from 'kysely';
+import type { Migration } from './migrate';
+import { countersSchema, type CounterTables } from './tables/counters';
+import { customersSchema, type CustomerTables } from './tables/customers';
+import { equipmentSchema, type EquipmentTables } from './tables/equipment';
+import { invoicesSchema, type InvoiceTables } from './tables/invoices';
+import { projectsSchema, type ProjectTables } from './tables/projects';
+import { quotesSchema, type QuoteTables } from './tables/quotes';
+import { roomsSchema, type RoomTables } from './tables/rooms';
+import { storageSchema, type StorageTables } from './tables/storage';
+
+export type Tables = StorageTables &
+  CounterTables &
+  CustomerTables &
+  ProjectTables &
+  RoomTables &
+  EquipmentTables &
+  QuoteTables &
+  InvoiceTables;
+
+export type Db = Kysely<Tables>;
+
+const baseline: Migration = [
+  ...storageSchema,
+  ...countersSchema,
+  ...customersSchema,
+  ...projectsSchema,
+  ...roomsSchema,
+  ...equipmentSchema,
+  ...quotesSchema,
+  ...invoicesSchema,
+];
+
+/** Migration n leads to format n. One that has been released is never edited. */
+export const MIGRATIONS: readonly Migration[] = [baseline];

@@ -1,0 +1,53 @@
+import type { IsoDate, IsoInstant } from '@/domain/dates';
+import type { FrozenInvoice, InvoiceKind } from '@/domain/frozenDocument';
+import type { Cents } from '@/domain/money';
+import { frozenRows, type Json } from '../columns';
+
+export interface InvoiceTables {
+  /** Invoices and credit notes. The columns repeat `snapshot`, so that lists need not parse it. */
+  invoices: {
+    id: string;
+    number: string;
+    kind: InvoiceKind;
+    customerId: string;
+    projectId: string | null;
+    quoteId: string | null;
+    creditNoteOf: string | null;
+    buyerName: string;
+    issueDate: IsoDate;
+    dueDate: IsoDate;
+    totalHt: Cents;
+    totalTtc: Cents;
+    issuedAt: IsoInstant;
+    pdfSha256: string;
+    logoSha256: string | null;
+    snapshot: Json<FrozenInvoice>;
+  };
+}
+
+export const invoicesSchema = [
+  `CREATE TABLE invoices (
+    id TEXT PRIMARY KEY,
+    number TEXT NOT NULL UNIQUE,
+    kind TEXT NOT NULL,
+    customerId TEXT NOT NULL REFERENCES customers,
+    projectId TEXT REFERENCES projects,
+    quoteId TEXT REFERENCES quotes,
+    creditNoteOf TEXT REFERENCES invoices,
+    buyerName TEXT NOT NULL,
+    issueDate TEXT NOT NULL,
+    dueDate TEXT NOT NULL,
+    totalHt INTEGER NOT NULL,
+    totalTtc INTEGER NOT NULL,
+    issuedAt TEXT NOT NULL,
+    pdfSha256 TEXT NOT NULL REFERENCES blobs,
+    logoSha256 TEXT REFERENCES blobs,
+    snapshot TEXT NOT NULL
+  ) STRICT`,
+  `CREATE INDEX invoices_by_customer ON invoices (customerId)`,
+  `CREATE INDEX invoices_by_project ON invoices (projectId)`,
+  `CREATE INDEX invoices_by_quote ON invoices (quoteId)`,
+  `CREATE INDEX invoices_by_credited ON invoices (creditNoteOf)`,
+  `CREATE INDEX invoices_by_date ON invoices (issueDate)`,
+  ...frozenRows('invoices'),
+];

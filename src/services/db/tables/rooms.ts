@@ -1,0 +1,17 @@
+import type { Room } from '@/domain/room';
+import type { Json } from '../columns';
+
+export interface RoomTables {
+  rooms: { id: string; projectId: string; position: number; lossW: number; room: Json<Room> };
+}
+
+export const roomsSchema = [
+  `CREATE TABLE rooms (
+    id TEXT PRIMARY KEY,
+    projectId TEXT NOT NULL REFERENCES projects ON DELETE CASCADE,
+    position INTEGER NOT NULL,
+    lossW REAL NOT NULL,
+    room TEXT NOT NULL
+  ) STRICT`,
+  `CREATE INDEX rooms_by_project ON rooms (projectId, position)`,
+];

@@ -1,0 +1,88 @@
+// What the services need from a device. `src/platform` has a phone, a web and a Node side of each.
+import type { Address } from '@/domain/address';
+
+export type Bytes = Uint8Array<ArrayBuffer>;
+
+export interface Clock {
+  now(): Date;
+  /** As "Europe/Paris". */
+  timeZone(): string;
+}
+
+export interface Hashing {
+  uuid(): string;
+  /** In lower-case hexadecimal. */
+  sha256(bytes: Bytes): Promise<string>;
+}
+
+export type SqlValue = string | number | null | Bytes;
+
+export interface SqlConnection {
+  /** Runs one statement. */
+  execute(sql: string, params: readonly SqlValue[]): Promise<Record<string, SqlValue>[]>;
+  close(): Promise<void>;
+}
+
+export interface Databases {
+  open(name: string): Promise<SqlConnection>;
+}
+
+/** Small values that belong to the device and stay out of backups. */
+export interface Vault {
+  get(key: string): Promise<string | null>;
+  set(key: string, value: string): Promise<void>;
+}
+
+export interface Fonts {
+  /** The TrueType files that documents embed. */
+  load(): Promise<{ regular: Bytes; bold: Bytes; heading: Bytes }>;
+}
+
+export interface OutgoingFile {
+  name: string;
+  mimeType: string;
+  bytes: Bytes;
+}
+
+/** The only way out of the device, and the user always starts it. */
+export interface Outbox {
+  /** Opens the share sheet, or downloads on web. Whether anything was sent cannot be known. */
+  share(files: readonly OutgoingFile[], note?: { subject: string; body: string }): Promise<void>;
+  print(pdf: OutgoingFile): Promise<void>;
+}
+
+export interface PickedContact {
+  name: string;
+  company: string;
+  phone: string;
+  email: string;
+  address: Address;
+}
+
+export interface Contacts {
+  pick(): Promise<PickedContact | 'cancelled' | 'denied' | 'unavailable'>;
+}
+
+export interface Jpeg {
+  bytes: Bytes;
+  width: number;
+  height: number;
+}
+
+export interface Images {
+  /** Gives the addresses of the chosen pictures, none if the user cancels. */
+  pick(source: 'camera' | 'library', several: boolean): Promise<string[] | 'denied'>;
+  /** Upright, on white, with no metadata, and no side longer than `maxPx`. */
+  toJpeg(uri: string, maxPx: number): Promise<Jpeg>;
+}
+
+export interface Ports {
+  clock: Clock;
+  contacts: Contacts;
+  databases: Databases;
+  fonts: Fonts;
+  hashing: Hashing;
+  images: Images;
+  outbox: Outbox;
+  vault: Vault;
+}

@@ -1,0 +1,80 @@
+import { addressOnOneLine } from '@/domain/address';
+import { isActive, projectStatus, type Project, type ProjectDetails } from '@/domain/project';
+import { fold } from '@/domain/search';
+import type { Message } from '@/i18n/message';
+import { now, transact, type Context } from '../context';
+import { fromJson, toJson } from '../db/columns';
+import { found } from '../found';
+import { requireLicence } from '../licence/licence';
+
+const text = {
+  created: { en: 'Project created', fr: 'Chantier créé' },
+};
+
+async function requireRoomForProject(ctx: Context): Promise<void> {
+  const { active } = await ctx.db
+    .selectFrom('projects')
+    .select((row) => row.fn.countAll<number>().as('active'))
+    .where('status', 'in', ['survey', 'quoted', 'won', 'installed'])
+    .executeTakeFirstOrThrow();
+  await requireLicence(ctx, { need: 'activeProjects', count: active + 1 });
+}
+
+export async function getProject(ctx: Context, id: string): Promise<Project> {
+  const { searchText, siteAddress, ...row } = found(
+    await ctx.db.selectFrom('projects').selectAll().where('id', '=', id).executeTakeFirst(),
+  );
+  return { ...row, siteAddress: fromJson(siteAddress) };
+}
+
+export function createProject(
+  ctx: Context,
+  customerId: string,
+  details: ProjectDetails,
+): Promise<string> {
+  return transact(ctx, async (tx) => {
+    await requireRoomForProject(tx);
+    const id = tx.hashing.uuid();
+    const at = now(tx);
+    await tx.db
+      .insertInto('projects')
+      .values({
+        ...details,
+        id,
+        customerId,
+        siteAddress: toJson(details.siteAddress),
+        searchText: fold(`${details.title} ${addressOnOneLine(details.siteAddress)}`),
+        status: 'survey',
+        createdAt: at,
+        updatedAt: at,
+      })
+      .execute();
+    await recordEvent(tx, id, text.created);
+    return id;
+  });
+}
+
+/**
+ * Adds a line to the project's history and makes its status follow its quotes. Call it last in the
+ * transaction that made the change.
+ */
+export async function recordEvent(tx: Context, projectId: string, event: Message): Promise<void> {
+  const project = await getProject(tx, projectId);
+  const quotes = await tx.db
+    .selectFrom('quotes')
+    .select(['status', 'withdrawnAt'])
+    .where('projectId', '=', projectId)
+    .execute();
+  const status = projectStatus(project, quotes);
+  if (isActive(status) && !isActive(project.status)) await requireRoomForProject(tx);
+  const at = now(tx);
+  await tx.db
+    .updateTable('projects')
+    .set({ status, updatedAt: at })
+    .where('id', '=', projectId)
+    .execute();
+  await tx.db
+    .insertInto('history')
+    .values({ id: tx.hashing.uuid(), projectId, at, text: toJson(event) })
+    .execute();
+}
