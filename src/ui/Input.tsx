@@ -1,0 +1,116 @@
+import { useState, type ReactElement, type Ref } from 'react';
+import { TextInput, View, type TextInputInstance, type TextInputProps } from 'react-native';
+import type { Label } from '@/i18n/message';
+import { Icon, type Glyph } from './Icon';
+import { useT } from './language';
+import { Text } from './Text';
+import { themed, useColours } from './theme';
+import { size, space, typeScale } from './tokens';
+
+export interface InputProps extends Omit<
+  TextInputProps,
+  'placeholder' | 'style' | 'onBlur' | 'onFocus'
+> {
+  label: Label;
+  /** The label is only spoken: the placeholder or the context shows it. */
+  hideLabel?: boolean;
+  placeholder?: Label;
+  hint?: Label;
+  error?: Label;
+  unit?: string;
+  icon?: Glyph;
+  fill?: boolean;
+  onBlur?: () => void;
+  ref?: Ref<TextInputInstance>;
+}
+
+export function Input({
+  label,
+  hideLabel,
+  placeholder,
+  hint,
+  error,
+  unit,
+  icon,
+  fill,
+  onBlur,
+  ...input
+}: InputProps): ReactElement {
+  const styles = useStyles();
+  const colours = useColours();
+  const t = useT();
+  const [focused, setFocused] = useState(false);
+  return (
+    <View style={[styles.field, fill && styles.fill]}>
+      {!hideLabel && (
+        <Text variant="label" colour="muted">
+          {label}
+        </Text>
+      )}
+      <View style={[styles.box, focused && styles.focused, error ? styles.invalid : null]}>
+        {icon && <Icon glyph={icon} colour="muted" size={20} />}
+        <TextInput
+          aria-label={t(label)}
+          placeholder={placeholder && t(placeholder)}
+          placeholderTextColor={colours.outline}
+          style={[styles.input, input.multiline && styles.multiline]}
+          onFocus={() => setFocused(true)}
+          onBlur={() => {
+            setFocused(false);
+            onBlur?.();
+          }}
+          {...input}
+        />
+        {unit ? (
+          <Text variant="small" colour="muted">
+            {unit}
+          </Text>
+        ) : null}
+      </View>
+      {error ? (
+        <Text role="alert" variant="small" colour="bad">
+          {error}
+        </Text>
+      ) : null}
+      {hint && !error ? (
+        <Text variant="small" colour="muted">
+          {hint}
+        </Text>
+      ) : null}
+    </View>
+  );
+}
+
+const useStyles = themed((colours) => ({
+  field: { gap: space.xs },
+  fill: { flex: 1, minWidth: 0, alignSelf: 'flex-start' },
+  box: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    paddingHorizontal: 10,
+    backgroundColor: colours.plate,
+    borderWidth: 1,
+    borderColor: colours.outline,
+    borderRadius: size.radius,
+  },
+  focused: {
+    borderColor: colours.accent,
+    outlineStyle: 'solid',
+    outlineWidth: 1,
+    outlineColor: colours.accent,
+  },
+  invalid: { borderColor: colours.bad },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: size.target - 2,
+    padding: 0,
+    color: colours.ink,
+    fontFamily: typeScale.body.fontFamily,
+    fontSize: typeScale.body.fontSize,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+  multiline: { minHeight: 88, paddingVertical: space.s, textAlignVertical: 'top' },
+}));

@@ -1,0 +1,77 @@
+import { useField, useFormikContext } from 'formik';
+import { memo, useCallback, type ReactElement } from 'react';
+import { Platform, type TextInputInstance } from 'react-native';
+import { Input, type InputProps } from '../Input';
+import { useFormControls } from './Form';
+
+type Props = Omit<InputProps, 'value' | 'error' | 'onChangeText' | 'onBlur' | 'ref'> & {
+  name: string;
+};
+
+// Formik redraws every field at each key. Only the one whose text or error changed gets past this.
+const SteadyInput = memo(Input);
+
+export function TextField({ name, ...input }: Props): ReactElement {
+  const [{ value }, { error, touched }] = useField<string>(name);
+  const { setFieldValue, setFieldTouched } = useFormikContext();
+  const { inputs } = useFormControls();
+  const change = useCallback(
+    (typed: string) => void setFieldValue(name, typed),
+    [name, setFieldValue],
+  );
+  const blur = useCallback(() => void setFieldTouched(name), [name, setFieldTouched]);
+  const register = useCallback(
+    (field: TextInputInstance | null) =>
+      void (field ? inputs.set(name, field) : inputs.delete(name)),
+    [inputs, name],
+  );
+  const goToNext = useCallback(() => {
+    const names = [...inputs.keys()];
+    inputs.get(names[names.indexOf(name) + 1] ?? '')?.focus();
+  }, [inputs, name]);
+  return (
+    <SteadyInput
+      ref={register}
+      value={value}
+      error={touched ? error : undefined}
+      onChangeText={change}
+      onBlur={blur}
+      onSubmitEditing={input.multiline ? undefined : goToNext}
+      enterKeyHint={input.multiline ? undefined : 'next'}
+      {...input}
+    />
+  );
+}
+
+/** The iPhone's decimal pad has no minus sign and no slash. */
+const WITH_SIGNS =
+  Platform.OS === 'ios'
+    ? 'numbers-and-punctuation'
+    : Platform.OS === 'android'
+      ? 'numeric'
+      : 'default';
+
+export function NumberField({ signed, ...field }: Props & { signed?: boolean }): ReactElement {
+  return (
+    <TextField
+      keyboardType={signed ? WITH_SIGNS : 'decimal-pad'}
+      selectTextOnFocus
+      autoCorrect={false}
+      {...field}
+    />
+  );
+}
+
+const datePlaceholder = { en: 'DD/MM/YYYY', fr: 'JJ/MM/AAAA' };
+
+export function DateField(field: Props): ReactElement {
+  return (
+    <TextField
+      keyboardType={WITH_SIGNS}
+      placeholder={datePlaceholder}
+      selectTextOnFocus
+      autoCorrect={false}
+      {...field}
+    />
+  );
+}

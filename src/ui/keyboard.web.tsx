@@ -1,0 +1,12 @@
+// Browsers keep the focused field in view by themselves.
+import type { ReactElement } from 'react';
+import { StyleSheet, View, type ViewProps } from 'react-native';
+
+export { Fragment as KeyboardProvider } from 'react';
+export { ScrollView as FieldScroller } from 'react-native';
+
+export function AboveKeyboard({ style, ...rest }: ViewProps): ReactElement {
+  return <View style={[styles.fill, style]} {...rest} />;
+}
+
+const styles = StyleSheet.create({ fill: { flex: 1 } });

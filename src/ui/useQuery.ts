@@ -1,0 +1,72 @@
+import { useIsFocused } from 'expo-router';
+import { useEffect, useRef, useState } from 'react';
+import isEqual from 'react-fast-compare';
+import type { Context } from '@/services/context';
+import { useServices } from './services';
+
+export interface Query<Data> {
+  /** Undefined until the first answer. It keeps the last answer while the next one loads. */
+  data?: Data;
+  error?: unknown;
+}
+
+type Read<Args extends unknown[], Data> = (ctx: Context, ...args: Args) => Promise<Data>;
+
+function useRead<Args extends unknown[], Data>(
+  read: Read<Args, Data>,
+  args: Args,
+  mode: 'live' | 'once' | 'paused',
+): Query<Data> {
+  const ctx = useServices();
+  const [query, setQuery] = useState<Query<Data>>({});
+  const shown = useRef(query);
+  const argsJson = JSON.stringify(args);
+  useEffect(() => {
+    if (mode === 'paused') return;
+    let latest = 0;
+    async function run(): Promise<void> {
+      const turn = ++latest;
+      const next = await read(ctx, ...(JSON.parse(argsJson) as Args)).then(
+        (data): Query<Data> => ({ data }),
+        (error: unknown) => ({ error }),
+      );
+      if (turn !== latest || isEqual(next, shown.current)) return;
+      shown.current = next;
+      setQuery(next);
+    }
+    void run();
+    const stop = mode === 'live' ? ctx.changes.subscribe(() => void run()) : undefined;
+    return () => {
+      latest = -1;
+      stop?.();
+    };
+  }, [ctx, read, argsJson, mode]);
+  return query;
+}
+
+/**
+ * Reads through a service, and again after each write while the screen is in front. `read` is a
+ * module-level function, and the arguments are JSON values (null, not undefined).
+ */
+export function useQuery<Args extends unknown[], Data>(
+  read: Read<Args, Data>,
+  ...args: Args
+): Query<Data> {
+  return useRead(read, args, useIsFocused() ? 'live' : 'paused');
+}
+
+/** Reads once: for what an editor starts from, and for what is costly or never changes. */
+export function useQueryOnce<Args extends unknown[], Data>(
+  read: Read<Args, Data>,
+  ...args: Args
+): Query<Data> {
+  return useRead(read, args, 'once');
+}
+
+/** Like `useQuery`, for what stands above the screens. */
+export function useAppQuery<Args extends unknown[], Data>(
+  read: Read<Args, Data>,
+  ...args: Args
+): Query<Data> {
+  return useRead(read, args, 'live');
+}
