@@ -1,5 +1,6 @@
 import { readFile } from 'node:fs/promises';
-import type { Bytes, Fonts } from '@/services/ports';
+import type { Fonts } from '@/services/fonts';
+import type { Bytes } from '@/services/ports';
 
 const read = async (path: string): Promise<Bytes> =>
   new Uint8Array(await readFile(`node_modules/@expo-google-fonts/${path}.ttf`));

@@ -1,7 +1,7 @@
 import { Barlow_400Regular } from '@expo-google-fonts/barlow/400Regular';
 import { Barlow_600SemiBold } from '@expo-google-fonts/barlow/600SemiBold';
 import { BarlowSemiCondensed_600SemiBold } from '@expo-google-fonts/barlow-semi-condensed/600SemiBold';
-import type { Fonts } from '@/services/ports';
+import type { Fonts } from '@/services/fonts';
 import { readAsset } from './readAsset';
 
 export const fonts: Fonts = {

@@ -1,5 +1,6 @@
 // What the services need from a device. `src/platform` has a phone, a web and a Node side of each.
 import type { Address } from '@/domain/address';
+import type { Fonts } from './fonts';
 
 export type Bytes = Uint8Array<ArrayBuffer>;
 
@@ -31,11 +32,6 @@ export interface Databases {
 export interface Vault {
   get(key: string): Promise<string | null>;
   set(key: string, value: string): Promise<void>;
-}
-
-export interface Fonts {
-  /** The TrueType files that documents embed. */
-  load(): Promise<{ regular: Bytes; bold: Bytes; heading: Bytes }>;
 }
 
 export interface OutgoingFile {

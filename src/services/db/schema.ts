@@ -1,5 +1,6 @@
 import type { Kysely } from 'kysely';
 import type { Migration } from './migrate';
+import { catalogueSchema, type CatalogueTables } from './tables/catalogue';
 import { countersSchema, type CounterTables } from './tables/counters';
 import { customersSchema, type CustomerTables } from './tables/customers';
 import { equipmentSchema, type EquipmentTables } from './tables/equipment';
@@ -10,6 +11,7 @@ import { roomsSchema, type RoomTables } from './tables/rooms';
 import { storageSchema, type StorageTables } from './tables/storage';
 
 export type Tables = StorageTables &
+  CatalogueTables &
   CounterTables &
   CustomerTables &
   ProjectTables &
@@ -22,6 +24,7 @@ export type Db = Kysely<Tables>;
 
 const baseline: Migration = [
   ...storageSchema,
+  ...catalogueSchema,
   ...countersSchema,
   ...customersSchema,
   ...projectsSchema,
