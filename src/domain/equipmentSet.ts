@@ -1,3 +1,6 @@
+import { numberField, optional } from './fields';
+import type { LicenceRequest } from './licence';
+
 export const MAX_SLOTS = 5;
 
 export interface IndoorSlot {
@@ -9,9 +12,51 @@ export interface IndoorSlot {
 export interface OutdoorGroup {
   outdoorId: string;
   indoor: IndoorSlot[];
+  /** The limit on the sum of indexes, from the manual. It counts where the catalogue has none. */
+  manualMaxIndex: number | null;
+  /** The installer has checked this very combination in the manual. A change of unit clears it. */
+  confirmed: boolean;
 }
 
 export interface EquipmentSet {
   brand: string;
   groups: OutdoorGroup[];
+}
+
+export const manualMaxIndexField = optional(
+  numberField({ decimals: 0, above: 0, max: 2000 }),
+  null,
+);
+
+export function newGroup(outdoorId: string, indoor: IndoorSlot[] = []): OutdoorGroup {
+  return { outdoorId, indoor, manualMaxIndex: null, confirmed: false };
+}
+
+export function modelIdsOf({ groups }: EquipmentSet): string[] {
+  return groups.flatMap((group) => [group.outdoorId, ...group.indoor.map((slot) => slot.modelId)]);
+}
+
+function slotCounts({ groups }: EquipmentSet): number[] {
+  return groups.map((group) => group.indoor.length).sort((a, b) => b - a);
+}
+
+/** What an edit asks of the licence. Only growth counts, so a lapsed Pro keeps what exists. */
+export function licenceNeeds(
+  before: EquipmentSet,
+  after: EquipmentSet,
+  proBrand: boolean,
+): LicenceRequest[] {
+  const needs: LicenceRequest[] = [];
+  if (
+    proBrand &&
+    (after.brand !== before.brand || modelIdsOf(after).length > modelIdsOf(before).length)
+  )
+    needs.push({ need: 'proBrand' });
+  if (after.groups.length > before.groups.length)
+    needs.push({ need: 'outdoorUnits', count: after.groups.length });
+  const had = slotCounts(before);
+  slotCounts(after).forEach((count, rank) => {
+    if (count > (had[rank] ?? 0)) needs.push({ need: 'indoorUnits', count });
+  });
+  return needs;
 }

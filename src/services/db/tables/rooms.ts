@@ -2,7 +2,7 @@ import type { Room } from '@/domain/room';
 import type { Json } from '../columns';
 
 export interface RoomTables {
-  rooms: { id: string; projectId: string; position: number; lossW: number; room: Json<Room> };
+  rooms: { id: string; projectId: string; position: number; room: Json<Room> };
 }
 
 export const roomsSchema = [
@@ -10,7 +10,6 @@ export const roomsSchema = [
     id TEXT PRIMARY KEY,
     projectId TEXT NOT NULL REFERENCES projects ON DELETE CASCADE,
     position INTEGER NOT NULL,
-    lossW REAL NOT NULL,
     room TEXT NOT NULL
   ) STRICT`,
   `CREATE INDEX rooms_by_project ON rooms (projectId, position)`,
