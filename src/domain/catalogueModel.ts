@@ -1,6 +1,15 @@
 import type { Cents } from './money';
 
-export type ModelType = 'single' | 'multi' | 'wall' | 'cassette' | 'ducted' | 'console' | 'floor';
+export const OUTDOOR_TYPES = ['single', 'multi', 'airWater'] as const;
+export const INDOOR_TYPES = [
+  'wall',
+  'cassette',
+  'ducted',
+  'console',
+  'floor',
+  'hydraulic',
+] as const;
+export type ModelType = (typeof OUTDOOR_TYPES)[number] | (typeof INDOOR_TYPES)[number];
 
 /** A unit of the catalogue. A figure that its source does not give is null, never a guess. */
 export interface CatalogueModel {
@@ -45,6 +54,8 @@ export interface CatalogueModel {
   tier: 'A' | 'B' | 'C';
   sources: string[];
   notes: string;
+  /** No longer on offer, but still readable in the projects that use it. */
+  withdrawn: boolean;
 }
 
 export interface ModelPrice {
@@ -56,6 +67,8 @@ export interface ModelPrice {
 /** A model with the price that this installer sells it at. */
 export interface PricedModel extends CatalogueModel {
   price: ModelPrice;
+  /** Added by the installer. */
+  own: boolean;
 }
 
 export interface Catalogue {

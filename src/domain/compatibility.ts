@@ -54,7 +54,8 @@ export function acceptsIndoor(outdoor: CatalogueModel, model: CatalogueModel): b
 }
 
 function countRules(outdoor: CatalogueModel, count: number): Message[] {
-  const min = outdoor.minIndoor ?? 1;
+  // An air/water heat pump may be all in one piece.
+  const min = outdoor.minIndoor ?? (outdoor.type === 'airWater' ? 0 : 1);
   const max = slotLimit(outdoor);
   if (count < min) return [ruleText.tooFew(outdoor.reference, min)];
   return count > max ? [ruleText.tooMany(outdoor.reference, max)] : [];
@@ -87,7 +88,8 @@ function gaps(
   indoor: readonly CatalogueModel[],
   maxIndex: number | null,
 ): Message[] {
-  const unknown = outdoor.compatibleIndoor ? [] : [ruleText.noList(outdoor.reference)];
+  const unknown =
+    outdoor.compatibleIndoor || indoor.length === 0 ? [] : [ruleText.noList(outdoor.reference)];
   if (outdoor.type !== 'multi') return unknown;
   if (maxIndex === null) unknown.push(ruleText.noLimit(outdoor.reference));
   const unsized = [...new Set(indoor)].filter((model) => model.capacityIndex === null);
@@ -111,7 +113,7 @@ export function checkGroup(group: OutdoorGroup, models: Models): GroupCheck {
   const outdoor = models.get(group.outdoorId);
   const indoor = ids.flatMap((id) => models.get(id) ?? []);
   const indexes = indoor.flatMap((model) => model.capacityIndex ?? []);
-  const maxIndex = outdoor?.maxConnectedIndex ?? group.manualMaxIndex;
+  const maxIndex = outdoor?.maxConnectedIndex ?? null;
   const broken = [...new Set([group.outdoorId, ...ids])]
     .filter((id) => !models.has(id))
     .map(ruleText.withdrawn);

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { optionalAddressSchema } from './address';
+import { EMPTY_ADDRESS, optionalAddressSchema } from './address';
 import type { IsoInstant } from './dates';
 import { emailField, optional, optionalText, phoneField, requiredText } from './fields';
 import { regNoField, vatNoField } from './identifiers';
@@ -16,6 +16,17 @@ export const customerSchema = z.object({
 });
 
 export type CustomerDetails = z.output<typeof customerSchema>;
+
+export const NEW_CUSTOMER: CustomerDetails = {
+  type: 'person',
+  name: '',
+  phone: '',
+  email: '',
+  billingAddress: EMPTY_ADDRESS,
+  regNo: '',
+  vatNo: '',
+  notes: '',
+};
 
 export interface Customer extends CustomerDetails {
   id: string;

@@ -1,4 +1,3 @@
-import { numberField, optional } from './fields';
 import type { LicenceRequest } from './licence';
 
 export const MAX_SLOTS = 5;
@@ -12,8 +11,6 @@ export interface IndoorSlot {
 export interface OutdoorGroup {
   outdoorId: string;
   indoor: IndoorSlot[];
-  /** The limit on the sum of indexes, from the manual. It counts where the catalogue has none. */
-  manualMaxIndex: number | null;
   /** The installer has checked this very combination in the manual. A change of unit clears it. */
   confirmed: boolean;
 }
@@ -23,13 +20,8 @@ export interface EquipmentSet {
   groups: OutdoorGroup[];
 }
 
-export const manualMaxIndexField = optional(
-  numberField({ decimals: 0, above: 0, max: 2000 }),
-  null,
-);
-
 export function newGroup(outdoorId: string, indoor: IndoorSlot[] = []): OutdoorGroup {
-  return { outdoorId, indoor, manualMaxIndex: null, confirmed: false };
+  return { outdoorId, indoor, confirmed: false };
 }
 
 export function modelIdsOf({ groups }: EquipmentSet): string[] {

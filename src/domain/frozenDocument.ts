@@ -1,5 +1,6 @@
 // An issued document holds its own copy of everything that it prints. The PDF, the XML and a whole
 // credit note copy these figures and words, and never work them out again.
+import { inEachLanguage, type Message } from '@/i18n/message';
 import type { Address } from './address';
 import type { Company } from './company';
 import type { CustomerDetails } from './customer';
@@ -71,3 +72,15 @@ export interface FrozenInvoice extends FrozenBase {
 }
 
 export type FrozenDocument = FrozenQuote | FrozenInvoice;
+
+export const KIND_NAMES: Record<FrozenDocument['kind'], Message> = {
+  quote: { en: 'Quote', fr: 'Devis' },
+  invoice: { en: 'Invoice', fr: 'Facture' },
+  deposit: { en: 'Deposit invoice', fr: 'Facture d’acompte' },
+  balance: { en: 'Balance invoice', fr: 'Facture de solde' },
+  creditNote: { en: 'Credit note', fr: 'Avoir' },
+};
+
+export function documentTitle({ kind, number }: Pick<FrozenDocument, 'kind' | 'number'>): Message {
+  return inEachLanguage((language) => `${KIND_NAMES[kind][language]} ${number}`);
+}

@@ -1,14 +1,18 @@
-import type { Address } from './address';
+import { z } from 'zod';
+import { optionalAddressSchema } from './address';
 import type { IsoInstant } from './dates';
+import { numberField, requiredText } from './fields';
 import type { QuoteStatus } from './quote';
 
 export type ProjectStatus = 'survey' | 'quoted' | 'won' | 'installed' | 'closed' | 'lost';
 
-export interface ProjectDetails {
-  title: string;
-  siteAddress: Address;
-  outdoorTempC: number;
-}
+export const projectSchema = z.object({
+  title: requiredText(),
+  siteAddress: optionalAddressSchema,
+  outdoorTempC: numberField({ decimals: 1, min: -40, max: 30 }),
+});
+
+export type ProjectDetails = z.output<typeof projectSchema>;
 
 export interface Project extends ProjectDetails {
   id: string;
@@ -20,8 +24,10 @@ export interface Project extends ProjectDetails {
   updatedAt: IsoInstant;
 }
 
+export const ACTIVE_STATUSES: readonly ProjectStatus[] = ['survey', 'quoted', 'won', 'installed'];
+
 export function isActive(status: ProjectStatus): boolean {
-  return status !== 'closed' && status !== 'lost';
+  return ACTIVE_STATUSES.includes(status);
 }
 
 export function projectStatus(

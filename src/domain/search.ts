@@ -14,3 +14,8 @@ export function fold(text: string): string {
 export function searchWords(query: string): string[] {
   return fold(query).split(' ').filter(Boolean);
 }
+
+/** A reference or a code, without its dashes and spaces. */
+export function compact(text: string): string {
+  return fold(text).replace(/ /g, '');
+}

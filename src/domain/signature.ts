@@ -1,4 +1,8 @@
+import { z } from 'zod';
 import type { IsoInstant } from './dates';
+import { requiredText } from './fields';
+
+export const signerSchema = z.object({ name: requiredText() });
 
 /** A finger drawing as filled SVG outlines, so that it stays sharp and light in a PDF. */
 export interface Drawing {

@@ -48,3 +48,7 @@ export function formatForField(value: Decimal | number | null, language: Languag
   if (value === null) return '';
   return language === 'fr' ? String(value).replace('.', ',') : String(value);
 }
+
+export function formatMoneyForField(amount: Cents | null, language: Language): string {
+  return formatForField(amount === null ? null : centsToDecimal(amount), language);
+}

@@ -20,3 +20,10 @@ export function inEachLanguage(write: (language: Language) => string): Message {
 export function plural(count: number, one: Message, other: Message): Message {
   return { en: count === 1 ? one.en : other.en, fr: Math.abs(count) < 2 ? one.fr : other.fr };
 }
+
+/** The parts that are not empty, with a dot between them. */
+export function dotted(...parts: (Label | false | null)[]): Message {
+  return inEachLanguage((language) =>
+    parts.flatMap((part) => (part ? [translate(part, language)] : [])).join(' · '),
+  );
+}

@@ -1,0 +1,41 @@
+import { writeFileSync } from 'node:fs';
+import { parseArgs } from 'node:util';
+import { filesOf, MANIFEST_PATH, type Manifest } from '@/domain/catalogueFormat';
+import { readSource } from './readSource';
+import { SourceError } from './sourceTable';
+import { writeRelease } from './writeRelease';
+
+const PUBLISHED = 'catalogue/published';
+
+function bundleModule(manifest: Manifest): string {
+  const paths = [MANIFEST_PATH, ...filesOf(manifest).map(({ path }) => path)];
+  return [
+    '// Written by `npm run catalogue:publish`.',
+    ...paths.map((path, index) => `import file${index} from './published/${path}';`),
+    '',
+    'export const bundledFiles: Record<string, unknown> = {',
+    ...paths.map((path, index) => `  '${path}': file${index},`),
+    '};',
+    '',
+  ].join('\n');
+}
+
+async function publish(): Promise<void> {
+  const { values } = parseArgs({
+    options: {
+      source: { type: 'string', default: 'catalogue/source' },
+      out: { type: 'string', default: PUBLISHED },
+    },
+  });
+  const source = readSource(values.source);
+  const manifest = writeRelease(source, values.out);
+  if (values.out === PUBLISHED) writeFileSync('catalogue/bundled.ts', bundleModule(manifest));
+  console.log(
+    `Published ${manifest.version} in ${values.out}: ${source.models.length} models, ${source.diagnostics.codes.length} fault codes.`,
+  );
+}
+
+publish().catch((error: unknown) => {
+  console.error(error instanceof SourceError ? error.message : error);
+  process.exitCode = 1;
+});
