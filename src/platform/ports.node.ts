@@ -1,5 +1,6 @@
 import { join } from 'node:path';
 import type { Ports } from '@/services/ports';
+import { createCatalogueHost } from './catalogueHost.node';
 import { clock } from './clock.node';
 import { contacts } from './contacts.web';
 import { createDatabases } from './databases.node';
@@ -10,8 +11,9 @@ import { createOutbox } from './outbox.node';
 import { createVault } from './vault.node';
 
 /** A device whose storage is one existing folder, for tools and tests. */
-export function createPorts(folder: string): Ports {
+export function createPorts(folder: string, catalogueUrl: string | null = null): Ports {
   return {
+    catalogueHost: createCatalogueHost(catalogueUrl),
     clock,
     contacts,
     databases: createDatabases(folder),

@@ -1,4 +1,5 @@
 import type { Ports } from '@/services/ports';
+import { catalogueHost } from './catalogueHost';
 import { clock } from './clock';
 import { contacts } from './contacts';
 import { databases } from './databases';
@@ -9,4 +10,14 @@ import { outbox } from './outbox';
 import { vault } from './vault';
 
 /** Metro takes the `.web.ts` side of a port where there is one. The others serve web too. */
-export const ports: Ports = { clock, contacts, databases, fonts, hashing, images, outbox, vault };
+export const ports: Ports = {
+  catalogueHost,
+  clock,
+  contacts,
+  databases,
+  fonts,
+  hashing,
+  images,
+  outbox,
+  vault,
+};

@@ -1,6 +1,7 @@
+import type { FontName } from '@/documents/fonts';
 import type { Bytes } from './ports';
 
 export interface Fonts {
-  /** The TrueType files that documents embed. */
-  load(): Promise<{ regular: Bytes; bold: Bytes; heading: Bytes }>;
+  /** A TrueType file that documents embed. */
+  load(name: FontName): Promise<Bytes>;
 }

@@ -59,20 +59,21 @@ export interface Contacts {
   pick(): Promise<PickedContact | 'cancelled' | 'denied' | 'unavailable'>;
 }
 
-export interface Jpeg {
-  bytes: Bytes;
-  width: number;
-  height: number;
-}
-
 export interface Images {
   /** Gives the addresses of the chosen pictures, none if the user cancels. */
-  pick(source: 'camera' | 'library', several: boolean): Promise<string[] | 'denied'>;
+  pick(source: 'camera' | 'library'): Promise<string[] | 'denied'>;
   /** Upright, on white, with no metadata, and no side longer than `maxPx`. */
-  toJpeg(uri: string, maxPx: number): Promise<Jpeg>;
+  toJpeg(uri: string, maxPx: number): Promise<Bytes>;
+}
+
+/** The server of catalogue files, and the only one that the app ever calls. */
+export interface CatalogueHost {
+  /** A plain GET that carries nothing about the user. Null when this build has no address. */
+  get(path: string, signal: AbortSignal): Promise<Pick<Response, 'status' | 'body'> | null>;
 }
 
 export interface Ports {
+  catalogueHost: CatalogueHost;
   clock: Clock;
   contacts: Contacts;
   databases: Databases;

@@ -13,6 +13,8 @@ interface Options {
   licence?: 'trial' | 'lifetime' | 'pro';
   onboarded?: boolean;
   ports?: Partial<Ports>;
+  /** May throw, to make that statement fail. */
+  beforeStatement?: (sql: string) => void;
 }
 
 /** A device with real SQLite in a folder of its own, and a clock that the test sets. */
@@ -21,11 +23,29 @@ export async function openDevice({
   licence = 'lifetime',
   onboarded = true,
   ports,
+  beforeStatement,
 }: Options = {}) {
   const folder = mkdtempSync(join(tmpdir(), 'hvac-'));
   let time = new Date(at);
   const node = createPorts(folder);
-  const ctx = await openContext({ ...node, clock: { ...node.clock, now: () => time }, ...ports });
+  const databases: Ports['databases'] = {
+    async open(name) {
+      const connection = await node.databases.open(name);
+      return {
+        ...connection,
+        async execute(sql, params) {
+          beforeStatement?.(sql);
+          return connection.execute(sql, params);
+        },
+      };
+    },
+  };
+  const ctx = await openContext({
+    ...node,
+    databases,
+    clock: { ...node.clock, now: () => time },
+    ...ports,
+  });
   onTestFinished(async () => {
     await ctx.db.destroy();
     rmSync(folder, { recursive: true });

@@ -1,10 +1,20 @@
 import { addressOnOneLine } from '@/domain/address';
 import type { Customer, CustomerDetails } from '@/domain/customer';
+import { Refusal } from '@/domain/refusal';
 import { fold } from '@/domain/search';
-import { now, type Context } from '../context';
-import { fromJson, toJson } from '../db/columns';
+import { now, transact, type Context } from '../context';
+import { fromJson, matchesSearch, toJson } from '../db/columns';
 import type { Tables } from '../db/schema';
 import { found } from '../found';
+
+const text = {
+  invoiced: {
+    en: 'This customer has an invoice, which the law requires you to keep, so the file cannot be deleted.',
+    fr: 'Ce client a une facture, que la loi oblige à conserver : sa fiche ne peut pas être supprimée.',
+  },
+};
+
+export type CustomerSummary = Pick<Customer, 'id' | 'type' | 'name' | 'phone' | 'billingAddress'>;
 
 function toColumns(
   details: CustomerDetails,
@@ -43,4 +53,35 @@ export async function getCustomer(ctx: Context, id: string): Promise<Customer> {
     await ctx.db.selectFrom('customers').selectAll().where('id', '=', id).executeTakeFirst(),
   );
   return { ...row, billingAddress: fromJson(billingAddress) };
+}
+
+/** By name. The search ignores accents and case, and also reads address, phone and e-mail. */
+export async function listCustomers(
+  ctx: Context,
+  search: string,
+  limit: number,
+): Promise<CustomerSummary[]> {
+  const rows = await ctx.db
+    .selectFrom('customers')
+    .select(['id', 'type', 'name', 'phone', 'billingAddress'])
+    .where(matchesSearch(['searchText'], search))
+    .orderBy('searchText')
+    .limit(limit)
+    .execute();
+  return rows.map((row) => ({ ...row, billingAddress: fromJson(row.billingAddress) }));
+}
+
+export async function requireCustomerDeletable(ctx: Context, id: string): Promise<void> {
+  if (
+    await ctx.db.selectFrom('invoices').select('id').where('customerId', '=', id).executeTakeFirst()
+  )
+    throw new Refusal(text.invoiced);
+}
+
+/** Deletes the customer's projects too. */
+export function deleteCustomer(ctx: Context, id: string): Promise<void> {
+  return transact(ctx, async (tx) => {
+    await requireCustomerDeletable(tx, id);
+    await tx.db.deleteFrom('customers').where('id', '=', id).execute();
+  });
 }

@@ -12,9 +12,13 @@ export function fromJson<Value>(json: Json<Value>): Value {
   return JSON.parse(json) as Value;
 }
 
-/** True where a column of folded text contains every word of a query. */
-export function matchesSearch(column: string, query: string): RawBuilder<SqlBool> {
-  const tests = searchWords(query).map((word) => sql`instr(${sql.ref(column)}, ${word}) > 0`);
+/** True where every word of a query is in one of these columns of folded text. */
+export function matchesSearch(columns: readonly string[], query: string): RawBuilder<SqlBool> {
+  const text = sql.join(
+    columns.map((column) => sql.ref(column)),
+    sql` || ' ' || `,
+  );
+  const tests = searchWords(query).map((word) => sql`instr(lower(${text}), ${word}) > 0`);
   return sql<SqlBool>`(${sql.join([sql`1`, ...tests], sql` and `)})`;
 }
 

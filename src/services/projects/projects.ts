@@ -1,9 +1,16 @@
 import { addressOnOneLine } from '@/domain/address';
-import { isActive, projectStatus, type Project, type ProjectDetails } from '@/domain/project';
+import {
+  ACTIVE_STATUSES,
+  isActive,
+  projectStatus,
+  type Project,
+  type ProjectDetails,
+} from '@/domain/project';
 import { fold } from '@/domain/search';
 import type { Message } from '@/i18n/message';
 import { now, transact, type Context } from '../context';
 import { fromJson, toJson } from '../db/columns';
+import type { Tables } from '../db/schema';
 import { found } from '../found';
 import { requireLicence } from '../licence/licence';
 
@@ -15,9 +22,32 @@ async function requireRoomForProject(ctx: Context): Promise<void> {
   const { active } = await ctx.db
     .selectFrom('projects')
     .select((row) => row.fn.countAll<number>().as('active'))
-    .where('status', 'in', ['survey', 'quoted', 'won', 'installed'])
+    .where('status', 'in', ACTIVE_STATUSES)
     .executeTakeFirstOrThrow();
   await requireLicence(ctx, { need: 'activeProjects', count: active + 1 });
+}
+
+function toColumns(
+  details: ProjectDetails,
+): Pick<Tables['projects'], keyof ProjectDetails | 'searchText'> {
+  const { title, siteAddress } = details;
+  return {
+    ...details,
+    siteAddress: toJson(siteAddress),
+    searchText: fold(`${title} ${addressOnOneLine(siteAddress)}`),
+  };
+}
+
+export async function updateProject(
+  ctx: Context,
+  id: string,
+  details: ProjectDetails,
+): Promise<void> {
+  await ctx.db
+    .updateTable('projects')
+    .set({ ...toColumns(details), updatedAt: now(ctx) })
+    .where('id', '=', id)
+    .execute();
 }
 
 export async function getProject(ctx: Context, id: string): Promise<Project> {
@@ -39,11 +69,9 @@ export function createProject(
     await tx.db
       .insertInto('projects')
       .values({
-        ...details,
+        ...toColumns(details),
         id,
         customerId,
-        siteAddress: toJson(details.siteAddress),
-        searchText: fold(`${details.title} ${addressOnOneLine(details.siteAddress)}`),
         status: 'survey',
         createdAt: at,
         updatedAt: at,

@@ -2,6 +2,7 @@ import { isOnboarded } from '@/domain/company';
 import { addDays } from '@/domain/dates';
 import { ZERO } from '@/domain/money';
 import { isOpen, quoteTotals, type Quote, type QuoteContent } from '@/domain/quote';
+import { underRegime } from '@/domain/quoteEditing';
 import { Refusal } from '@/domain/refusal';
 import type { Message } from '@/i18n/message';
 import { getCompany } from '../company/company';
@@ -31,7 +32,7 @@ const text = {
   }),
 };
 
-function contentColumns(
+export function contentColumns(
   content: QuoteContent,
 ): Pick<Tables['quotes'], 'content' | 'issueDate' | 'validUntil' | 'totalHt' | 'totalTtc'> {
   const { totalHt, totalTtc } = quoteTotals(content);
@@ -48,7 +49,17 @@ export async function getQuote(ctx: Context, id: string): Promise<Quote> {
   const { content, issueDate, validUntil, totalHt, totalTtc, ...row } = found(
     await ctx.db.selectFrom('quotes').selectAll().where('id', '=', id).executeTakeFirst(),
   );
-  return { ...row, content: fromJson(content) };
+  const stored = fromJson(content);
+  return {
+    ...row,
+    content: isOpen(row.status) ? underRegime(stored, await getCompany(ctx)) : stored,
+  };
+}
+
+export async function getOpenQuote(ctx: Context, id: string): Promise<Quote> {
+  const quote = await getQuote(ctx, id);
+  if (!isOpen(quote.status)) throw new Refusal(text.locked);
+  return quote;
 }
 
 export function createQuote(
@@ -95,8 +106,7 @@ export function createQuote(
 export function saveQuote(ctx: Context, id: string, content: QuoteContent): Promise<void> {
   return transact(ctx, async (tx) => {
     await requireLicence(tx, { need: 'documents' });
-    const quote = await getQuote(tx, id);
-    if (!isOpen(quote.status)) throw new Refusal(text.locked);
+    const quote = await getOpenQuote(tx, id);
     const sentCopy = await tx.db
       .selectFrom('quoteCopies')
       .select('id')

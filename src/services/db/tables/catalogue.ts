@@ -1,8 +1,17 @@
+import type { ModelFacts } from '@/domain/ownModel';
+import type { OwnPrice } from '@/domain/pricing';
+import type { Json } from '../columns';
+
 export interface CatalogueTables {
-  /** The published files that an update brought. */
-  catalogueFiles: { name: string; content: string };
+  /** Every file of the version that an update installed, its manifest among them. */
+  catalogueFiles: { path: string; content: string };
+  /** The installer's own models, and the gaps that they filled in the catalogue's. */
+  modelFacts: { modelId: string; facts: Json<ModelFacts> };
+  modelPrices: OwnPrice & { modelId: string };
 }
 
 export const catalogueSchema = [
-  `CREATE TABLE catalogueFiles (name TEXT PRIMARY KEY, content TEXT NOT NULL) STRICT`,
+  `CREATE TABLE catalogueFiles (path TEXT PRIMARY KEY, content TEXT NOT NULL) STRICT`,
+  `CREATE TABLE modelFacts (modelId TEXT PRIMARY KEY, facts TEXT NOT NULL) STRICT`,
+  `CREATE TABLE modelPrices (modelId TEXT PRIMARY KEY, costHt INTEGER, sellHt INTEGER) STRICT`,
 ];

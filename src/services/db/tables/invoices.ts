@@ -1,9 +1,11 @@
 import type { IsoDate, IsoInstant } from '@/domain/dates';
 import type { FrozenInvoice, InvoiceKind } from '@/domain/frozenDocument';
 import type { Cents } from '@/domain/money';
+import type { JournalEntry } from '@/domain/payment';
 import { frozenRows, type Json } from '../columns';
 
 export interface InvoiceTables {
+  payments: JournalEntry;
   /** Invoices and credit notes. The columns repeat `snapshot`, so that lists need not parse it. */
   invoices: {
     id: string;
@@ -50,4 +52,16 @@ export const invoicesSchema = [
   `CREATE INDEX invoices_by_credited ON invoices (creditNoteOf)`,
   `CREATE INDEX invoices_by_date ON invoices (issueDate)`,
   ...frozenRows('invoices'),
+  `CREATE TABLE payments (
+    rank INTEGER PRIMARY KEY,
+    invoiceId TEXT NOT NULL REFERENCES invoices,
+    date TEXT NOT NULL,
+    means TEXT NOT NULL,
+    amount INTEGER NOT NULL,
+    reverses INTEGER UNIQUE REFERENCES payments,
+    recordedAt TEXT NOT NULL,
+    hash TEXT NOT NULL
+  ) STRICT`,
+  `CREATE INDEX payments_by_invoice ON payments (invoiceId)`,
+  ...frozenRows('payments'),
 ];

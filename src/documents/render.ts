@@ -1,0 +1,70 @@
+import pdfMake from 'pdfmake/build/pdfmake';
+import type { Content } from 'pdfmake/interfaces';
+import { coverCharacters, MAIN_FONTS, type FontName, type LoadFont } from './fonts';
+import { INK, MARGIN, styles } from './style';
+
+export interface Layout {
+  title: string;
+  content: Content[];
+  /** Repeated at the foot of each page, beside its number. */
+  footer: string;
+}
+
+const installed = new Map<FontName, Promise<void>>();
+
+async function install(name: FontName, load: LoadFont): Promise<void> {
+  // The declared type allows base64 only, but pdfmake takes bytes as they are.
+  pdfMake.addVirtualFileSystem({ [name]: { data: await load(name) } } as never);
+  pdfMake.addFonts({ [name]: { normal: name } });
+}
+
+export async function installFonts(
+  load: LoadFont,
+  names: readonly FontName[] = MAIN_FONTS,
+): Promise<void> {
+  for (const name of names) {
+    const installing = installed.get(name) ?? install(name, load);
+    installed.set(name, installing);
+    await installing.catch((error: unknown) => {
+      installed.delete(name);
+      throw error;
+    });
+  }
+}
+
+/** Lays out A4 pages as PDF/A-3b, with the fonts embedded. */
+export async function render(
+  { title, content, footer }: Layout,
+  load: LoadFont,
+): Promise<Uint8Array<ArrayBuffer>> {
+  const foot = { text: footer, style: 'small', fontSize: 7 };
+  await installFonts(load, [...MAIN_FONTS, ...(await coverCharacters([content, foot], load))]);
+  pdfMake.setUrlAccessPolicy(() => false);
+  const pdf = pdfMake.createPdf({
+    version: '1.7',
+    subset: 'PDF/A-3b',
+    language: 'fr-FR',
+    info: { title, creator: 'Hvac Quoting', producer: 'Hvac Quoting' },
+    pageSize: 'A4',
+    pageMargins: [MARGIN, MARGIN, MARGIN, 58],
+    defaultStyle: { font: 'regular', fontSize: 9.5, color: INK },
+    styles,
+    content,
+    footer: (page, pages) => ({
+      margin: [MARGIN, 14, MARGIN, 0],
+      columnGap: 12,
+      // pdfmake writes into the nodes that it lays out, so each page gets its own.
+      columns: [
+        JSON.parse(JSON.stringify(foot)) as Content,
+        {
+          text: `${title}\nPage ${page} / ${pages}`,
+          style: 'small',
+          fontSize: 7,
+          width: 'auto',
+          alignment: 'right',
+        },
+      ],
+    }),
+  });
+  return new Uint8Array(await pdf.getBuffer());
+}

@@ -1,0 +1,89 @@
+import type { IsoDate } from '@/domain/dates';
+import { KIND_NAMES, type DocumentReference, type FrozenInvoice } from '@/domain/frozenDocument';
+import { Refusal } from '@/domain/refusal';
+import { formatDate } from '@/i18n/format';
+import type { Message } from '@/i18n/message';
+import { putBlob } from '../blobs';
+import { now, today, transact, type Context } from '../context';
+import { toJson } from '../db/columns';
+import type { Tables } from '../db/schema';
+import { requireLicence } from '../licence/licence';
+import { peekNumber, takeNumber } from '../numbering';
+import { renderPdf } from '../pdf';
+import { recordEvent } from '../projects/projects';
+
+const text = {
+  clockBehind: (last: IsoDate): Message => ({
+    en: `The device’s date is before your last invoice (${formatDate(last)}). Set the date right, then try again.`,
+    fr: `La date de l’appareil précède votre dernière facture (${formatDate(last)}). Corrigez la date, puis réessayez.`,
+  }),
+  issued: ({ kind, number }: FrozenInvoice): Message => ({
+    en: `${KIND_NAMES[kind].en} ${number} issued`,
+    fr: `${KIND_NAMES[kind].fr} ${number} ${kind === 'creditNote' ? 'émis' : 'émise'}`,
+  }),
+};
+
+interface Issue extends Pick<
+  Tables['invoices'],
+  'customerId' | 'projectId' | 'quoteId' | 'creditNoteOf'
+> {
+  draft: (reference: DocumentReference) => FrozenInvoice;
+  /** Runs first in the transaction: it rechecks what the draft relied on, and writes what goes with it. */
+  alongside: (tx: Context) => Promise<void>;
+}
+
+async function issueNow(ctx: Context, { draft, alongside, ...links }: Issue): Promise<string> {
+  await requireLicence(ctx, { need: 'documents' });
+  const issueDate = today(ctx);
+  const last = await ctx.db
+    .selectFrom('invoices')
+    .select('issueDate')
+    .orderBy('issueDate', 'desc')
+    .limit(1)
+    .executeTakeFirst();
+  if (last && issueDate < last.issueDate) throw new Refusal(text.clockBehind(last.issueDate));
+  const document = draft({ number: await peekNumber(ctx, 'F', issueDate), issueDate });
+  const pdf = await renderPdf(ctx, document);
+  return transact(ctx, async (tx) => {
+    await alongside(tx);
+    if ((await takeNumber(tx, 'F', issueDate)) !== document.number)
+      throw new Error('The invoice number changed during issue');
+    const { number, kind, dueDate, totals, buyer, seller } = document;
+    const id = tx.hashing.uuid();
+    await tx.db
+      .insertInto('invoices')
+      .values({
+        ...links,
+        id,
+        number,
+        kind,
+        issueDate,
+        dueDate,
+        buyerName: buyer.name,
+        totalHt: totals.totalHt,
+        totalTtc: totals.totalTtc,
+        issuedAt: now(tx),
+        pdfSha256: await putBlob(tx, pdf),
+        logoSha256: seller.logoSha256,
+        snapshot: toJson(document),
+      })
+      .execute();
+    if (links.projectId) await recordEvent(tx, links.projectId, text.issued(document));
+    return id;
+  });
+}
+
+const queues = new WeakMap<Context['db'], Promise<unknown>>();
+
+/**
+ * The one way that an invoice or a credit note comes to exist. The PDF is rendered first, with the
+ * number to come, so issues wait their turn; one short transaction then stores everything.
+ */
+export function issueInvoice(ctx: Context, issue: Issue): Promise<string> {
+  const issued = (queues.get(ctx.db) ?? Promise.resolve()).then(() => issueNow(ctx, issue));
+  queues.set(
+    ctx.db,
+    issued.catch(() => undefined),
+  );
+  return issued;
+}

@@ -1,0 +1,76 @@
+import { sql } from 'kysely';
+import type { Customer } from '@/domain/customer';
+import type { IsoInstant } from '@/domain/dates';
+import { totalLossW } from '@/domain/heatLoss';
+import { negate, sum, type Cents } from '@/domain/money';
+import type { Project } from '@/domain/project';
+import type { QuoteStatus } from '@/domain/quote';
+import type { Message } from '@/i18n/message';
+import type { Context } from '../context';
+import { getCustomer } from '../customers/customers';
+import { fromJson } from '../db/columns';
+import { amountDue } from '../invoices/balances';
+import { listRooms } from '../rooms/rooms';
+import { getProject } from './projects';
+
+export interface ProjectFile {
+  project: Project;
+  customer: Customer;
+}
+
+export async function getProjectFile(ctx: Context, id: string): Promise<ProjectFile> {
+  const project = await getProject(ctx, id);
+  return { project, customer: await getCustomer(ctx, project.customerId) };
+}
+
+/** Amounts are with tax. */
+export interface ProjectTotals {
+  lossW: number;
+  quoteCount: number;
+  /** Drafts and sent quotes. */
+  pending: Cents;
+  signed: Cents;
+  /** Net of credit notes. */
+  invoiced: Cents;
+  due: Cents;
+}
+
+export async function getProjectTotals(ctx: Context, id: string): Promise<ProjectTotals> {
+  const quotes = await ctx.db
+    .selectFrom('quotes')
+    .select(['status', 'totalTtc'])
+    .where('projectId', '=', id)
+    .execute();
+  const invoices = await ctx.db
+    .selectFrom('invoices')
+    .select(['kind', 'totalTtc', amountDue.as('due')])
+    .where('projectId', '=', id)
+    .execute();
+  const quoted = (...statuses: QuoteStatus[]): Cents =>
+    sum(quotes.filter(({ status }) => statuses.includes(status)).map(({ totalTtc }) => totalTtc));
+  return {
+    lossW: totalLossW(await listRooms(ctx, id)),
+    quoteCount: quotes.length,
+    pending: quoted('draft', 'sent'),
+    signed: quoted('signed'),
+    invoiced: sum(
+      invoices.map(({ kind, totalTtc }) => (kind === 'creditNote' ? negate(totalTtc) : totalTtc)),
+    ),
+    due: sum(invoices.map(({ due }) => due)),
+  };
+}
+
+/** Newest first. */
+export async function listHistory(
+  ctx: Context,
+  projectId: string,
+): Promise<{ id: string; at: IsoInstant; text: Message }[]> {
+  const rows = await ctx.db
+    .selectFrom('history')
+    .select(['id', 'at', 'text'])
+    .where('projectId', '=', projectId)
+    .orderBy('at', 'desc')
+    .orderBy(sql`rowid`, 'desc')
+    .execute();
+  return rows.map((row) => ({ ...row, text: fromJson(row.text) }));
+}

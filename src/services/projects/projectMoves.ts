@@ -1,0 +1,64 @@
+import type { CustomerDetails } from '@/domain/customer';
+import type { ProjectDetails } from '@/domain/project';
+import { Refusal } from '@/domain/refusal';
+import { now, transact, type Context } from '../context';
+import { createCustomer } from '../customers/customers';
+import { createProject, recordEvent } from './projects';
+
+const text = {
+  closed: { en: 'Project closed', fr: 'Chantier clôturé' },
+  reopened: { en: 'Project reopened', fr: 'Chantier rouvert' },
+  installed: { en: 'Equipment installed', fr: 'Matériel installé' },
+  signed: {
+    en: 'This project has a signed quote, which must be kept. Close the project instead.',
+    fr: 'Ce chantier a un devis signé, qui doit être conservé. Clôturez plutôt le chantier.',
+  },
+};
+
+/** Creates the project, and its customer unless an id is given. Returns the project's id. */
+export function startJob(
+  ctx: Context,
+  customer: string | CustomerDetails,
+  project: ProjectDetails,
+): Promise<string> {
+  return transact(ctx, async (tx) =>
+    createProject(
+      tx,
+      typeof customer === 'string' ? customer : await createCustomer(tx, customer),
+      project,
+    ),
+  );
+}
+
+export function moveProject(
+  ctx: Context,
+  id: string,
+  move: 'closed' | 'reopened' | 'installed',
+): Promise<void> {
+  const change = {
+    closed: { closedAt: now(ctx) },
+    reopened: { closedAt: null },
+    installed: { installedAt: now(ctx) },
+  }[move];
+  return transact(ctx, async (tx) => {
+    await tx.db.updateTable('projects').set(change).where('id', '=', id).execute();
+    await recordEvent(tx, id, text[move]);
+  });
+}
+
+export async function requireProjectDeletable(ctx: Context, id: string): Promise<void> {
+  const signed = await ctx.db
+    .selectFrom('quotes')
+    .select('id')
+    .where('projectId', '=', id)
+    .where('status', '=', 'signed')
+    .executeTakeFirst();
+  if (signed) throw new Refusal(text.signed);
+}
+
+export function deleteProject(ctx: Context, id: string): Promise<void> {
+  return transact(ctx, async (tx) => {
+    await requireProjectDeletable(tx, id);
+    await tx.db.deleteFrom('projects').where('id', '=', id).execute();
+  });
+}

@@ -1,0 +1,72 @@
+import { parseOrRefuse } from '@/domain/fields';
+import { invoiceOfQuote } from '@/domain/freeze';
+import type { FrozenQuote } from '@/domain/frozenDocument';
+import { requireIssuable } from '@/domain/quoteChecks';
+import { Refusal } from '@/domain/refusal';
+import { signerSchema, type Drawing } from '@/domain/signature';
+import type { Message } from '@/i18n/message';
+import { now, type Context } from '../context';
+import { issueInvoice } from '../issuing/issueInvoice';
+import { requireLicence } from '../licence/licence';
+import { renderPdf } from '../pdf';
+import { getProject, recordEvent } from '../projects/projects';
+import { freezeQuote, storeCopy } from '../quotes/quoteCopies';
+import { requireUnchanged } from '../quotes/quoteMoves';
+import { contentColumns, getOpenQuote } from '../quotes/quotes';
+
+const text = {
+  noDrawing: { en: 'Sign in the box first.', fr: 'Signez d’abord dans le cadre.' },
+  signed: (number: string, name: string): Message => ({
+    en: `Quote ${number} signed by ${name}`,
+    fr: `Devis ${number} signé par ${name}`,
+  }),
+};
+
+/** What the customer is shown, and therefore what is signed. */
+export interface Offer {
+  quoteId: string;
+  saveCount: number;
+  document: FrozenQuote;
+}
+
+export async function prepareOffer(ctx: Context, quoteId: string): Promise<Offer> {
+  await requireLicence(ctx, { need: 'documents' });
+  const quote = await getOpenQuote(ctx, quoteId);
+  requireIssuable(quote.content);
+  return { quoteId, saveCount: quote.saveCount, document: await freezeQuote(ctx, quote) };
+}
+
+/** Locks the quote, stores its signed PDF and issues its invoice, all or nothing. Returns the invoice's id. */
+export async function signQuote(
+  ctx: Context,
+  offer: Offer,
+  signer: { name: string; drawing: Drawing },
+): Promise<string> {
+  const { name } = parseOrRefuse(signerSchema, signer);
+  if (signer.drawing.paths.length === 0) throw new Refusal(text.noDrawing);
+  const { quoteId, saveCount } = offer;
+  const { projectId, number, content } = await getOpenQuote(ctx, quoteId);
+  const signedAt = now(ctx);
+  const signed = {
+    ...offer.document,
+    signature: { name, drawing: signer.drawing, signedAt, timeZone: ctx.clock.timeZone() },
+  };
+  const pdf = await renderPdf(ctx, signed);
+  return issueInvoice(ctx, {
+    customerId: (await getProject(ctx, projectId)).customerId,
+    projectId,
+    quoteId,
+    creditNoteOf: null,
+    draft: (reference) => invoiceOfQuote(signed, reference),
+    async alongside(tx) {
+      await requireUnchanged(tx, quoteId, saveCount);
+      await tx.db
+        .updateTable('quotes')
+        .set({ ...contentColumns(content), status: 'signed', signedAt, signerName: name })
+        .where('id', '=', quoteId)
+        .execute();
+      await storeCopy(tx, quoteId, 'signed', signed, pdf);
+      await recordEvent(tx, projectId, text.signed(number, name));
+    },
+  });
+}
