@@ -1,10 +1,16 @@
+import UPNG from '@pdf-lib/upng';
+import { fetch } from 'expo/fetch';
 import { Contact, requestPermissionsAsync } from 'expo-contacts';
-import { File } from 'expo-file-system';
+import { File, Paths } from 'expo-file-system';
+import { ImageManipulator } from 'expo-image-manipulator';
+import { launchImageLibraryAsync, requestCameraPermissionsAsync } from 'expo-image-picker';
 import { printAsync } from 'expo-print';
 import Share from 'react-native-share';
 import { ports } from '@/platform/ports';
 import { getBlob, putBlob } from '@/services/blobs';
 import { openContext } from '@/services/openContext';
+
+jest.mock('expo/fetch', () => ({ fetch: jest.fn() }));
 
 const pdf = {
   name: 'Devis D-2027-0001.pdf',
@@ -60,4 +66,54 @@ test('the address book gives a contact, a cancel or a refusal', async () => {
     email: '',
     address: { street: '', postcode: '', city: 'Lyon' },
   });
+});
+
+test('a refused camera says so, and the library needs no permission', async () => {
+  requestCameraPermissionsAsync.mockResolvedValue({ granted: false });
+  launchImageLibraryAsync.mockResolvedValue({ assets: [{ uri: 'file:///logo.png' }] });
+  expect([await ports.images.pick('camera'), await ports.images.pick('library')]).toEqual([
+    'denied',
+    ['file:///logo.png'],
+  ]);
+});
+
+test('a transparent picture is put on white before it becomes a JPEG', async () => {
+  const file = new File(Paths.cache, 'converted');
+  const pixels = new Uint8Array(16 * 16 * 4).map((_, at) => (at === 3 ? 255 : 0));
+  await file.write(new Uint8Array(UPNG.encode([pixels.buffer], 16, 16, 0)));
+  const saveAsync = jest.fn(async () => ({ uri: file.uri }));
+  ImageManipulator.manipulate.mockReturnValue({
+    release() {},
+    renderAsync: async () => ({ release() {}, saveAsync }),
+  });
+  await ports.images.toJpeg('file:///logo.png', 600);
+  const [flattened, limits] = ImageManipulator.manipulate.mock.calls[1];
+  const png = Uint8Array.from(Buffer.from(flattened.split(',')[1], 'base64'));
+  expect([...new Uint8Array(UPNG.toRGBA8(UPNG.decode(png.buffer))[0], 0, 8)]).toEqual([
+    0, 0, 0, 255, 255, 255, 255, 255,
+  ]);
+  expect([limits, saveAsync.mock.calls[1][0].format]).toEqual([
+    { maxWidth: 600, maxHeight: 600 },
+    'jpeg',
+  ]);
+});
+
+test('fonts are read from the bundle', async () => {
+  expect([...(await ports.fonts.load('regular')).slice(0, 4)]).toEqual([0, 1, 0, 0]);
+});
+
+test('a release build asks the catalogue over HTTPS only, without cookies', async () => {
+  const { signal } = new AbortController();
+  const release = jest.replaceProperty(globalThis, '__DEV__', false);
+  for (const address of ['', 'http://localhost', 'https://localhost/']) {
+    process.env.EXPO_PUBLIC_CATALOGUE_URL = address;
+    await ports.catalogueHost.get('catalogue/manifest.json', signal);
+  }
+  release.restore();
+  expect(fetch.mock.calls).toEqual([
+    [
+      'https://localhost/catalogue/manifest.json',
+      { signal, credentials: 'omit', redirect: 'error' },
+    ],
+  ]);
 });

@@ -1,16 +1,68 @@
-import { router } from 'expo-router';
+import { Redirect, router } from 'expo-router';
+import Building from 'lucide-react-native/icons/building';
+import Hourglass from 'lucide-react-native/icons/hourglass';
 import type { ReactElement } from 'react';
+import { isOnboarded } from '@/domain/company';
+import { QUOTE_STATUSES } from '@/domain/quote';
+import { profileTitle } from '@/features/company/CompanyScreen';
+import { STATUSES } from '@/features/documents/status';
+import { describeLicence } from '@/features/licence/text';
+import { NewJobButton, NoProjects, ProjectRow } from '@/features/projects/ProjectRow';
 import { HOME, SECTIONS } from '@/features/shell/sections';
+import { getHome, type Home } from '@/services/home';
 import { Cells } from '@/ui/Cells';
+import { Loaded } from '@/ui/Loaded';
 import { Plate } from '@/ui/Plate';
+import { Row } from '@/ui/Row';
 import { Screen } from '@/ui/Screen';
+import { useIsWide } from '@/ui/theme';
+import { useQuery } from '@/ui/useQuery';
 
-export function HomeScreen(): ReactElement {
+const text = {
+  quotes: { en: 'Quotes', fr: 'Devis' },
+  recent: { en: 'Recent projects', fr: 'Chantiers récents' },
+  needed: { en: 'Needed before the first quote', fr: 'À compléter avant le premier devis' },
+};
+
+function Dashboard({ company, licence, quoteCounts, projects }: Home): ReactElement {
+  const wide = useIsWide();
   return (
-    <Screen title={HOME.label} back={false}>
+    <Screen title={company.name || HOME.label} back={false} footer={<NewJobButton />}>
+      {(!isOnboarded(company) || licence.tier === 'trial' || licence.tier === 'expired') && (
+        <Plate flush>
+          {(licence.tier === 'trial' || licence.tier === 'expired') && (
+            <Row
+              selected
+              icon={Hourglass}
+              title={describeLicence(licence)}
+              onPress={() => router.push('/licence')}
+            />
+          )}
+          {!isOnboarded(company) && (
+            <Row
+              icon={Building}
+              title={profileTitle}
+              subtitle={text.needed}
+              onPress={() => router.push('/company')}
+            />
+          )}
+        </Plate>
+      )}
+      <Plate title={text.quotes} flush>
+        <Cells
+          columns={4}
+          variant="figure"
+          cells={QUOTE_STATUSES.map((status) => ({
+            label: STATUSES[status].label,
+            value: String(quoteCounts[status] ?? 0),
+            testID: `count-${status}`,
+            onPress: () => router.navigate(`/documents?status=${status}`),
+          }))}
+        />
+      </Plate>
       <Plate flush>
         <Cells
-          columns={3}
+          columns={wide ? 6 : 3}
           cells={SECTIONS.map(({ path, label, icon }) => ({
             label,
             icon,
@@ -18,6 +70,21 @@ export function HomeScreen(): ReactElement {
           }))}
         />
       </Plate>
+      <Plate title={text.recent} flush>
+        {projects.length === 0 ? (
+          <NoProjects />
+        ) : (
+          projects.map((project) => <ProjectRow key={project.id} project={project} />)
+        )}
+      </Plate>
     </Screen>
+  );
+}
+
+export function HomeScreen(): ReactElement {
+  return (
+    <Loaded query={useQuery(getHome)}>
+      {(home) => (home.needsOnboarding ? <Redirect href="/onboarding" /> : <Dashboard {...home} />)}
+    </Loaded>
   );
 }

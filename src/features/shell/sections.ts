@@ -21,6 +21,10 @@ export const SECTIONS: readonly Section[] = [
   { path: '/projects', label: { en: 'Projects', fr: 'Chantiers' }, icon: HardHat },
   { path: '/documents', label: { en: 'Documents', fr: 'Documents' }, icon: FileText },
   { path: '/catalogue', label: { en: 'Catalogue', fr: 'Catalogue' }, icon: BookOpen },
-  { path: '/troubleshooting', label: { en: 'Troubleshooting', fr: 'Dépannage' }, icon: Wrench },
+  {
+    path: '/troubleshooting',
+    label: { en: 'Trouble\u00adshooting', fr: 'Dépannage' },
+    icon: Wrench,
+  },
   { path: '/settings', label: { en: 'Settings', fr: 'Réglages' }, icon: Settings },
 ];

@@ -1,0 +1,1 @@
+export { TroubleshootingScreen as default } from '@/features/troubleshooting/TroubleshootingScreen';

@@ -1,0 +1,1 @@
+export { InvoicePdfScreen as default } from '@/features/invoices/InvoicePdfScreen';

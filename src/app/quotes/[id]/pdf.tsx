@@ -1,0 +1,1 @@
+export { QuotePdfScreen as default } from '@/features/quotes/QuotePdfScreen';

@@ -1,0 +1,158 @@
+import { openURL } from 'expo-linking';
+import { router } from 'expo-router';
+import Mail from 'lucide-react-native/icons/mail';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import MessageSquare from 'lucide-react-native/icons/message-square';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Phone from 'lucide-react-native/icons/phone';
+import Plus from 'lucide-react-native/icons/plus';
+import Trash from 'lucide-react-native/icons/trash';
+import { useState, type ReactElement } from 'react';
+import { addressOnOneLine } from '@/domain/address';
+import type { Customer } from '@/domain/customer';
+import { describeRegNo } from '@/domain/identifiers';
+import { NoProjects, ProjectRow } from '@/features/projects/ProjectRow';
+import { common } from '@/i18n/common';
+import { dotted } from '@/i18n/message';
+import {
+  deleteCustomer,
+  getCustomer,
+  requireCustomerDeletable,
+} from '@/services/customers/customers';
+import { listProjects } from '@/services/projects/projectList';
+import { Button } from '@/ui/Button';
+import { Loaded } from '@/ui/Loaded';
+import { useOverlays } from '@/ui/overlays';
+import { Plate } from '@/ui/Plate';
+import { Row } from '@/ui/Row';
+import { Screen } from '@/ui/Screen';
+import { useServices } from '@/ui/services';
+import { Text } from '@/ui/Text';
+import { useLeaveDeleted } from '@/ui/useLeaveDeleted';
+import { useQuery } from '@/ui/useQuery';
+import { customerText } from './CustomerFields';
+import { CustomerSheet } from './CustomerSheet';
+
+const text = {
+  contact: { en: 'Contact details', fr: 'Coordonnées' },
+  call: { en: 'Call', fr: 'Appeler' },
+  sms: { en: 'Send a text message', fr: 'Envoyer un SMS' },
+  write: { en: 'Write', fr: 'Écrire' },
+  billing: { en: 'Billing address', fr: 'Adresse de facturation' },
+  noAddress: { en: 'Add the address', fr: 'Ajouter l’adresse' },
+  sites: { en: 'Site addresses', fr: 'Adresses des chantiers' },
+  projects: { en: 'Projects', fr: 'Chantiers' },
+  newProject: { en: 'New project', fr: 'Nouveau chantier' },
+  deleteTitle: { en: 'Delete this customer?', fr: 'Supprimer ce client ?' },
+  deleteBody: {
+    en: 'Their projects and quotes go too.',
+    fr: 'Ses chantiers et ses devis seront supprimés aussi.',
+  },
+};
+
+function CustomerFile({ customer }: { customer: Customer }): ReactElement {
+  const ctx = useServices();
+  const { ask } = useOverlays();
+  const leave = useLeaveDeleted();
+  const [editing, setEditing] = useState(false);
+  const { id, type, name, phone, email, billingAddress, regNo, notes } = customer;
+  const projects = useQuery(listProjects, { customerId: id }).data;
+  const sites = [
+    ...new Set(projects?.map(({ siteAddress }) => addressOnOneLine(siteAddress))),
+  ].filter(Boolean);
+  const dialled = phone.replace('(0)', '').replace(/[^\d+]/g, '');
+
+  async function remove(): Promise<void> {
+    await requireCustomerDeletable(ctx, id);
+    if (
+      !(await ask({
+        title: text.deleteTitle,
+        body: text.deleteBody,
+        confirm: common.delete,
+        destructive: true,
+      }))
+    )
+      return;
+    await deleteCustomer(ctx, id);
+    leave();
+  }
+
+  return (
+    <Screen
+      title={name}
+      subtitle={dotted(customerText[type], regNo && describeRegNo(regNo))}
+      actions={[
+        { label: common.edit, icon: Pencil, onPress: () => setEditing(true) },
+        { label: common.delete, icon: Trash, onPress: remove },
+      ]}
+      footer={
+        <Button
+          label={text.newProject}
+          icon={Plus}
+          variant="primary"
+          onPress={() => router.push(`/new-job?customerId=${id}`)}
+        />
+      }
+    >
+      <Plate title={text.contact} flush>
+        {phone !== '' && (
+          <Row
+            icon={Phone}
+            title={phone}
+            subtitle={text.call}
+            onPress={() => openURL(`tel:${dialled}`)}
+            action={{
+              label: text.sms,
+              icon: MessageSquare,
+              onPress: () => openURL(`sms:${dialled}`),
+            }}
+          />
+        )}
+        {email !== '' && (
+          <Row
+            icon={Mail}
+            title={email}
+            subtitle={text.write}
+            onPress={() => openURL(`mailto:${email.split('@').map(encodeURIComponent).join('@')}`)}
+          />
+        )}
+        <Row
+          icon={MapPin}
+          title={addressOnOneLine(billingAddress) || text.noAddress}
+          subtitle={text.billing}
+          onPress={() => setEditing(true)}
+        />
+      </Plate>
+      {projects && (
+        <Plate title={text.projects} flush>
+          {projects.length === 0 ? (
+            <NoProjects />
+          ) : (
+            projects.map((project) => <ProjectRow key={project.id} project={project} />)
+          )}
+        </Plate>
+      )}
+      {sites.length > 0 && (
+        <Plate title={text.sites} flush>
+          {sites.map((site) => (
+            <Row key={site} icon={MapPin} title={site} />
+          ))}
+        </Plate>
+      )}
+      {notes !== '' && (
+        <Plate title={customerText.notes}>
+          <Text selectable>{notes}</Text>
+        </Plate>
+      )}
+      {editing && <CustomerSheet customer={customer} onClose={() => setEditing(false)} />}
+    </Screen>
+  );
+}
+
+export function CustomerScreen({ id }: { id: string }): ReactElement {
+  return (
+    <Loaded query={useQuery(getCustomer, id)}>
+      {(customer) => <CustomerFile customer={customer} />}
+    </Loaded>
+  );
+}

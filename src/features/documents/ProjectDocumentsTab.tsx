@@ -1,0 +1,54 @@
+import { router } from 'expo-router';
+import FileText from 'lucide-react-native/icons/file-text';
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactElement } from 'react';
+import { listProjectDocuments } from '@/services/documents/documentLists';
+import { createQuote } from '@/services/quotes/quotes';
+import { Body } from '@/ui/Body';
+import { Button } from '@/ui/Button';
+import { EmptyState } from '@/ui/EmptyState';
+import { Loaded } from '@/ui/Loaded';
+import { Plate } from '@/ui/Plate';
+import { useServices } from '@/ui/services';
+import { useQuery } from '@/ui/useQuery';
+import { DocumentRow } from './DocumentRow';
+
+const text = {
+  newQuote: { en: 'New quote', fr: 'Nouveau devis' },
+  empty: { en: 'No quote yet', fr: 'Pas encore de devis' },
+  hint: {
+    en: 'Add equipment to a quote from the Equipment tab, or start a blank one.',
+    fr: 'Chiffrez du matériel depuis l’onglet Matériel, ou partez d’un devis vierge.',
+  },
+};
+
+export function ProjectDocumentsTab({ projectId }: { projectId: string }): ReactElement {
+  const ctx = useServices();
+  const query = useQuery(listProjectDocuments, projectId);
+  return (
+    <Body
+      footer={
+        <Button
+          label={text.newQuote}
+          icon={Plus}
+          variant="primary"
+          onPress={async () => router.push(`/quotes/${await createQuote(ctx, projectId)}`)}
+        />
+      }
+    >
+      <Loaded query={query}>
+        {(documents) =>
+          documents.length === 0 ? (
+            <EmptyState icon={FileText} title={text.empty} hint={text.hint} />
+          ) : (
+            <Plate flush>
+              {documents.map((document) => (
+                <DocumentRow key={document.id} document={document} />
+              ))}
+            </Plate>
+          )
+        }
+      </Loaded>
+    </Body>
+  );
+}

@@ -1,0 +1,117 @@
+import { router } from 'expo-router';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import User from 'lucide-react-native/icons/user';
+import type { ReactElement } from 'react';
+import { addressOnOneLine } from '@/domain/address';
+import type { ProjectStatus } from '@/domain/project';
+import { watts } from '@/features/heatLoss/watts';
+import { formatNumber } from '@/i18n/format';
+import { inEachLanguage } from '@/i18n/message';
+import { money } from '@/i18n/money';
+import {
+  getProjectTotals,
+  type ProjectFile,
+  type ProjectTotals,
+} from '@/services/projects/projectFile';
+import { moveProject } from '@/services/projects/projectMoves';
+import { Body } from '@/ui/Body';
+import { Button } from '@/ui/Button';
+import { Cells } from '@/ui/Cells';
+import { Plate } from '@/ui/Plate';
+import { Row } from '@/ui/Row';
+import { useServices } from '@/ui/services';
+import { useQuery } from '@/ui/useQuery';
+import { projectText } from './ProjectFields';
+import { ProjectBadge } from './ProjectRow';
+
+export const stepText = {
+  rooms: { en: 'Enter the rooms', fr: 'Saisir les pièces' },
+  equipment: { en: 'Choose equipment', fr: 'Choisir le matériel' },
+  documents: { en: 'See the documents', fr: 'Voir les documents' },
+  installed: { en: 'Mark installed', fr: 'Marquer comme installé' },
+  closed: { en: 'Close the project', fr: 'Clôturer le chantier' },
+  reopened: { en: 'Reopen the project', fr: 'Rouvrir le chantier' },
+};
+
+const text = {
+  project: { en: 'Project', fr: 'Chantier' },
+  noAddress: { en: 'Add the address', fr: 'Ajouter l’adresse' },
+  loss: { en: 'Heat loss', fr: 'Déperditions' },
+  outdoors: { en: 'Outdoors', fr: 'Température de base' },
+  amounts: { en: 'Totals with tax', fr: 'Montants TTC' },
+  pending: { en: 'Awaiting signature', fr: 'Devis en cours' },
+  signed: { en: 'Signed', fr: 'Signé' },
+  invoiced: { en: 'Invoiced', fr: 'Facturé' },
+  due: { en: 'Left to collect', fr: 'Reste à encaisser' },
+};
+
+function nextStep(
+  status: ProjectStatus,
+  { quoteCount, lossW, due, signed }: ProjectTotals,
+): keyof typeof stepText {
+  if (status === 'closed') return 'reopened';
+  if (signed > 0 && due === 0) return 'closed';
+  if (status === 'won') return 'installed';
+  if (quoteCount > 0) return 'documents';
+  return lossW > 0 ? 'equipment' : 'rooms';
+}
+
+export function OverviewTab({
+  project,
+  customer,
+  onEdit,
+}: ProjectFile & { onEdit: () => void }): ReactElement | null {
+  const ctx = useServices();
+  const totals = useQuery(getProjectTotals, project.id).data;
+  if (!totals) return null;
+  const step = nextStep(project.status, totals);
+  const take = (): unknown =>
+    step === 'installed' || step === 'closed' || step === 'reopened'
+      ? moveProject(ctx, project.id, step)
+      : router.setParams({ tab: step });
+  return (
+    <Body footer={<Button label={stepText[step]} variant="primary" onPress={take} />}>
+      <Plate title={text.project} aside={<ProjectBadge status={project.status} />} flush>
+        <Row
+          icon={User}
+          title={customer.name}
+          subtitle={customer.phone}
+          onPress={() => router.push(`/customers/${customer.id}`)}
+        />
+        <Row
+          icon={MapPin}
+          title={projectText.site}
+          subtitle={addressOnOneLine(project.siteAddress) || text.noAddress}
+          onPress={onEdit}
+        />
+        <Cells
+          variant="title"
+          cells={[
+            {
+              label: text.loss,
+              value: watts(totals.lossW),
+              onPress: () => router.setParams({ tab: 'rooms' }),
+            },
+            {
+              label: text.outdoors,
+              value: inEachLanguage((language) =>
+                formatNumber(project.outdoorTempC, language, 1, '°C'),
+              ),
+              onPress: onEdit,
+            },
+          ]}
+        />
+      </Plate>
+      <Plate title={text.amounts} flush>
+        <Cells
+          variant="title"
+          cells={(['pending', 'signed', 'invoiced', 'due'] as const).map((name) => ({
+            label: text[name],
+            value: money(totals[name]),
+            testID: `project-${name}`,
+          }))}
+        />
+      </Plate>
+    </Body>
+  );
+}

@@ -1,0 +1,50 @@
+import type { Message } from '@/i18n/message';
+
+export const text = {
+  terms: { en: 'Subject and dates', fr: 'Objet et dates' },
+  subject: { en: 'Subject', fr: 'Objet' },
+  date: { en: 'Date', fr: 'Date' },
+  validUntil: { en: 'Valid until', fr: 'Valable jusqu’au' },
+  completion: { en: 'End of work', fr: 'Fin des travaux' },
+  completionHint: {
+    en: 'The time to pay runs from this date.',
+    fr: 'Le délai de paiement court à partir de cette date.',
+  },
+  revision: (revision: number): Message => ({
+    en: `Revision ${revision}`,
+    fr: `Révision ${revision}`,
+  }),
+  signedBy: (name: string, at: string): Message => ({
+    en: `Signed by ${name} on ${at}. It can no longer be edited.`,
+    fr: `Signé par ${name} le ${at}. Il n’est plus modifiable.`,
+  }),
+  copies: { en: 'Copies as sent', fr: 'Copies envoyées' },
+  noLines: { en: 'No lines yet', fr: 'Aucune ligne' },
+  noLinesHint: {
+    en: 'Add equipment, labour or anything else below.',
+    fr: 'Ajoutez ci-dessous du matériel, de la main-d’œuvre ou une ligne libre.',
+  },
+  addLine: { en: 'Add a line', fr: 'Ajouter une ligne' },
+  catalogue: { en: 'Catalogue', fr: 'Catalogue' },
+  labour: { en: 'Labour', fr: 'Main-d’œuvre' },
+  free: { en: 'Free line', fr: 'Ligne libre' },
+  removed: { en: 'Line removed', fr: 'Ligne supprimée' },
+  reorder: { en: 'Reorder the lines', fr: 'Réordonner les lignes' },
+  up: { en: 'Move up', fr: 'Monter' },
+  down: { en: 'Move down', fr: 'Descendre' },
+  notSaved: { en: 'Changes not saved', fr: 'Modifications non enregistrées' },
+  send: { en: 'Send', fr: 'Envoyer' },
+  sign: { en: 'Sign', fr: 'Faire signer' },
+  markSent: { en: 'Mark sent', fr: 'Marquer comme envoyé' },
+  refuse: { en: 'Refuse', fr: 'Marquer comme refusé' },
+  refuseTitle: { en: 'The customer refuses this quote?', fr: 'Le client refuse ce devis ?' },
+  refuseBody: {
+    en: 'It will be locked. You can still duplicate it.',
+    fr: 'Il sera verrouillé. Vous pourrez toujours le dupliquer.',
+  },
+  deleteTitle: { en: 'Delete this draft?', fr: 'Supprimer ce brouillon ?' },
+  deleteBody: { en: 'Its number will not be used again.', fr: 'Son numéro ne sera pas réutilisé.' },
+  openProject: { en: 'Open the project', fr: 'Ouvrir le chantier' },
+  indicativeTitle: { en: 'These prices are estimates', fr: 'Ces prix sont indicatifs' },
+  keepPrices: { en: 'Keep these prices', fr: 'Garder ces prix' },
+};

@@ -1,0 +1,82 @@
+import { router } from 'expo-router';
+import Building from 'lucide-react-native/icons/building';
+import KeyRound from 'lucide-react-native/icons/key-round';
+import type { ReactElement } from 'react';
+import { profileTitle } from '@/features/company/CompanyScreen';
+import { describeLicence, licenceTitle } from '@/features/licence/text';
+import { getCompany } from '@/services/company/company';
+import { getLicenceStatus } from '@/services/licence/licence';
+import { preferences } from '@/services/preferences';
+import { Choice } from '@/ui/Choice';
+import { Plate } from '@/ui/Plate';
+import { Row } from '@/ui/Row';
+import { Screen } from '@/ui/Screen';
+import { useServices } from '@/ui/services';
+import { useQuery } from '@/ui/useQuery';
+import { SeriesRow } from './SeriesRow';
+
+const text = {
+  title: { en: 'Settings', fr: 'Réglages' },
+  numbers: { en: 'Numbering', fr: 'Numérotation' },
+  display: { en: 'Display', fr: 'Affichage' },
+  language: {
+    en: 'Language (documents stay in French)',
+    fr: 'Langue (les documents restent en français)',
+  },
+  theme: { en: 'Theme', fr: 'Thème' },
+  device: { en: 'Automatic', fr: 'Automatique' },
+  light: { en: 'Light', fr: 'Clair' },
+  dark: { en: 'Dark', fr: 'Sombre' },
+};
+
+export function SettingsScreen(): ReactElement {
+  const ctx = useServices();
+  const company = useQuery(getCompany).data;
+  const licence = useQuery(getLicenceStatus).data;
+  const chosen = useQuery(preferences.get).data;
+  return (
+    <Screen title={text.title} back={false}>
+      <Plate flush>
+        <Row
+          icon={Building}
+          title={profileTitle}
+          subtitle={company?.name}
+          onPress={() => router.push('/company')}
+        />
+        <Row
+          icon={KeyRound}
+          title={licenceTitle}
+          subtitle={licence && describeLicence(licence)}
+          onPress={() => router.push('/licence')}
+        />
+      </Plate>
+      <Plate title={text.numbers} flush>
+        <SeriesRow series="D" />
+        <SeriesRow series="F" />
+      </Plate>
+      {chosen && (
+        <Plate title={text.display}>
+          <Choice
+            label={text.language}
+            value={chosen.language}
+            options={[
+              { value: 'device', label: text.device },
+              { value: 'fr', label: 'Français' },
+              { value: 'en', label: 'English' },
+            ]}
+            onChange={(language) => preferences.set(ctx, { ...chosen, language })}
+          />
+          <Choice
+            label={text.theme}
+            value={chosen.theme}
+            options={(['device', 'light', 'dark'] as const).map((value) => ({
+              value,
+              label: text[value],
+            }))}
+            onChange={(theme) => preferences.set(ctx, { ...chosen, theme })}
+          />
+        </Plate>
+      )}
+    </Screen>
+  );
+}
