@@ -4,6 +4,7 @@ import { createCatalogueHost } from './catalogueHost.node';
 import { clock } from './clock.node';
 import { contacts } from './contacts.web';
 import { createDatabases } from './databases.node';
+import { createFilePicker } from './filePicker.node';
 import { fonts } from './fonts.node';
 import { hashing } from './hashing.node';
 import { images } from './images.node';
@@ -17,6 +18,7 @@ export function createPorts(folder: string, catalogueUrl: string | null = null):
     clock,
     contacts,
     databases: createDatabases(folder),
+    filePicker: createFilePicker(null),
     fonts,
     hashing,
     images,

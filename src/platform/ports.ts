@@ -3,6 +3,7 @@ import { catalogueHost } from './catalogueHost';
 import { clock } from './clock';
 import { contacts } from './contacts';
 import { databases } from './databases';
+import { filePicker } from './filePicker';
 import { fonts } from './fonts';
 import { hashing } from './hashing';
 import { images } from './images';
@@ -15,6 +16,7 @@ export const ports: Ports = {
   clock,
   contacts,
   databases,
+  filePicker,
   fonts,
   hashing,
   images,

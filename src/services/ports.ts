@@ -72,11 +72,23 @@ export interface CatalogueHost {
   get(path: string, signal: AbortSignal): Promise<Pick<Response, 'status' | 'body'> | null>;
 }
 
+export interface PickedFile {
+  name: string;
+  size: number;
+  read(): Promise<Bytes>;
+}
+
+export interface FilePicker {
+  /** Null if the user cancels. */
+  pick(): Promise<PickedFile | null>;
+}
+
 export interface Ports {
   catalogueHost: CatalogueHost;
   clock: Clock;
   contacts: Contacts;
   databases: Databases;
+  filePicker: FilePicker;
   fonts: Fonts;
   hashing: Hashing;
   images: Images;

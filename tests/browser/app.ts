@@ -28,7 +28,9 @@ const visible = { visible: true };
 export const button = (page: Page, name: string | RegExp) =>
   page.getByRole('button', { name, exact: true });
 export const field = (page: Page, name: string | RegExp) =>
-  page.getByRole('textbox', { name, exact: true });
+  page
+    .getByRole('textbox', { name, exact: true })
+    .or(page.getByRole('searchbox', { name, exact: true }));
 export const tab = (page: Page, name: string | RegExp) =>
   page.getByRole('tab', { name, exact: true });
 export const option = (page: Page, name: string | RegExp) =>

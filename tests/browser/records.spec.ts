@@ -135,7 +135,7 @@ test('an amber multi is confirmed or completed, and a missing model is added fro
       await field(page, 'Capacity index').fill('20');
       await button(page, 'Save').click();
     } else {
-      await marked(page, 'sheet').getByRole('textbox').fill('mine');
+      await marked(page, 'sheet').getByRole('searchbox').fill('mine');
       await marked(page, 'sheet')
         .getByRole('button', { name: /^MINE-20/ })
         .click();

@@ -78,3 +78,4 @@ jest.mock('@legendapp/list/react-native', () => {
   const { FlatList } = jest.requireActual('react-native');
   return { LegendList: (props) => <FlatList {...props} initialNumToRender={200} /> };
 });
+jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));

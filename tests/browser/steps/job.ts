@@ -63,7 +63,7 @@ export async function addFreeLine(
 /** In an open model picker. */
 export async function pickModel(page: Page, reference: string) {
   const sheet = marked(page, 'sheet');
-  await sheet.getByRole('textbox').fill(reference);
+  await sheet.getByRole('searchbox').fill(reference);
   await sheet.getByRole('button', { name: new RegExp(`^${reference}`) }).click();
   await expect(sheet).toHaveCount(0);
 }
