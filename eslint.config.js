@@ -19,6 +19,8 @@ module.exports = defineConfig([
       'import/no-unresolved': 'off',
     },
   },
+  // Playwright reads a fixture's needs from its first parameter, which must be a pattern.
+  { files: ['tests/browser/**'], rules: { 'no-empty-pattern': 'off' } },
   {
     files: ['*.js'],
     languageOptions: { globals: { __dirname: 'readonly' } },

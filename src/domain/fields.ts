@@ -9,7 +9,7 @@ import { readDate, readNumber } from './typedValues';
 
 export type Field<Value> = z.ZodType<Value, string>;
 
-const MAX_EUROS = 9_999_999;
+export const MAX_EUROS = 9_999_999;
 
 const bound = (words: Message, value: number): Message =>
   inEachLanguage((language) => `${words[language]} ${formatDecimal(String(value), language)}.`);

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { FIGURE_LIMITS, FIGURES, perFigure, toModel } from './catalogueFormat';
 import { INDOOR_TYPES, OUTDOOR_TYPES, type CatalogueModel, type ModelType } from './catalogueModel';
 import { because, moneyField, numberField, optional, optionalText, requiredText } from './fields';
+import type { OwnPrice } from './pricing';
 
 export const OWN_PREFIX = 'own:';
 
@@ -11,6 +12,12 @@ const text = {
     fr: 'Saisissez un coût d’achat ou un prix de vente.',
   },
 };
+
+export const HAS_PRICE = because(text.noPrice, 'costHt');
+
+export function hasPrice({ costHt, sellHt }: OwnPrice): boolean {
+  return costHt !== null || sellHt !== null;
+}
 
 export const ownPriceField = optional(moneyField({ min: 0 }), null);
 
@@ -36,10 +43,7 @@ export const modelEntrySchema = z.object({
   costHt: ownPriceField,
   sellHt: ownPriceField,
 });
-export const ownModelSchema = modelEntrySchema.refine(
-  ({ costHt, sellHt }) => costHt !== null || sellHt !== null,
-  because(text.noPrice, 'costHt'),
-);
+export const ownModelSchema = modelEntrySchema.refine(hasPrice, HAS_PRICE);
 
 export type ModelEntry = z.output<typeof modelEntrySchema>;
 export type ModelFacts = Omit<ModelEntry, 'costHt' | 'sellHt'>;

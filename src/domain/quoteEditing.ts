@@ -17,8 +17,10 @@ const text = {
   beforeIssue: { en: 'This is before the quote’s date.', fr: 'Cette date précède celle du devis.' },
 };
 
+export const quantityField = decimalField({ decimals: 3, above: 0, max: 99_999 });
+
 export const figuresSchema = z.object({
-  qty: decimalField({ decimals: 3, above: 0, max: 99_999 }),
+  qty: quantityField,
   unitHt: moneyField(),
   discountPct: optional(percentField, '0'),
   vatRate: z.enum(VAT_RATES),

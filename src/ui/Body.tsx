@@ -1,7 +1,7 @@
 import { createContext, useContext, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { FieldScroller } from './keyboard';
+import { FieldScroller, WEB_TAB_STOP } from './keyboard';
 import { themed } from './theme';
 import { size, space } from './tokens';
 
@@ -25,6 +25,7 @@ export function Body({ children, scroll = true, footer }: BodyProps): ReactEleme
     <>
       {scroll ? (
         <FieldScroller
+          tabIndex={WEB_TAB_STOP}
           style={styles.grow}
           contentContainerStyle={[styles.content, styles.column, !footer && { paddingBottom }]}
         >

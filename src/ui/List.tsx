@@ -1,6 +1,7 @@
 import { LegendList } from '@legendapp/list/react-native';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { WEB_TAB_STOP } from './keyboard';
 
 interface Props<Item> {
   items: readonly Item[];
@@ -29,6 +30,7 @@ export function List<Item>({
 }: Props<Item>): ReactElement {
   return (
     <LegendList
+      tabIndex={WEB_TAB_STOP}
       style={styles.list}
       data={items}
       keyExtractor={keyOf}

@@ -7,7 +7,7 @@ import type { DOMProps } from 'expo/dom';
 import { getDocument, type PDFPageProxy } from 'pdfjs-dist/legacy/build/pdf.mjs';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 
-const PAGE_WIDTH_PX = 1600;
+const MAX_WIDTH_PX = 2400;
 
 /** A page holds pixels only while it is near the screen. */
 function Page({ page, zoom }: { page: PDFPageProxy; zoom: number }): ReactElement {
@@ -20,7 +20,9 @@ function Page({ page, zoom }: { page: PDFPageProxy; zoom: number }): ReactElemen
     const observer = new IntersectionObserver((entries) => {
       drawing?.cancel();
       const near = entries.at(-1)?.isIntersecting;
-      const viewport = page.getViewport({ scale: PAGE_WIDTH_PX / width });
+      const viewport = page.getViewport({
+        scale: Math.min(MAX_WIDTH_PX, canvas.clientWidth * Math.max(2, devicePixelRatio)) / width,
+      });
       canvas.width = near ? viewport.width : 0;
       canvas.height = near ? viewport.height : 0;
       if (!near) return;
@@ -33,7 +35,7 @@ function Page({ page, zoom }: { page: PDFPageProxy; zoom: number }): ReactElemen
       observer.disconnect();
       drawing?.cancel();
     };
-  }, [page, width]);
+  }, [page, width, zoom]);
   return (
     <div
       style={{

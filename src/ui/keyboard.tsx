@@ -4,6 +4,8 @@ import { KeyboardAvoidingView, KeyboardProvider } from 'react-native-keyboard-co
 
 export { KeyboardProvider };
 
+export const WEB_TAB_STOP: 0 | undefined = undefined;
+
 /** Shrinks above the keyboard, so that a footer stays in reach and no field is covered. */
 export function AboveKeyboard({ style, ...rest }: ViewProps): ReactElement {
   return <KeyboardAvoidingView behavior="padding" style={[styles.fill, style]} {...rest} />;

@@ -5,6 +5,9 @@ import { StyleSheet, View, type ViewProps } from 'react-native';
 export { Fragment as KeyboardProvider } from 'react';
 export { ScrollView as FieldScroller } from 'react-native';
 
+/** Lets the keyboard reach, and so scroll, a region that holds no control. */
+export const WEB_TAB_STOP = 0;
+
 export function AboveKeyboard({ style, ...rest }: ViewProps): ReactElement {
   return <View style={[styles.fill, style]} {...rest} />;
 }

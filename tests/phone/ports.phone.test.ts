@@ -1,4 +1,5 @@
 import UPNG from '@pdf-lib/upng';
+import { getDocumentAsync } from 'expo-document-picker';
 import { fetch } from 'expo/fetch';
 import { Contact, requestPermissionsAsync } from 'expo-contacts';
 import { File, Paths } from 'expo-file-system';
@@ -116,4 +117,15 @@ test('a release build asks the catalogue over HTTPS only, without cookies', asyn
       { signal, credentials: 'omit', redirect: 'error' },
     ],
   ]);
+});
+
+test('a picked file gives its name and bytes, and a cancel nothing', async () => {
+  const file = new File(Paths.cache, 'tarif.csv');
+  await file.write(pdf.bytes);
+  getDocumentAsync.mockResolvedValueOnce({
+    assets: [{ name: 'tarif.csv', size: 4, uri: file.uri }],
+  });
+  expect(await (await ports.filePicker.pick()).read()).toEqual(pdf.bytes);
+  getDocumentAsync.mockResolvedValueOnce({ canceled: true, assets: null });
+  expect(await ports.filePicker.pick()).toBeNull();
 });

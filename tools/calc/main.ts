@@ -4,8 +4,10 @@ import { z } from 'zod';
 import { Refusal } from '@/domain/refusal';
 import { equipmentJob } from './equipment';
 import { amountJob, totalsJob } from './money';
+import { priceListJob } from './priceList';
 
 const jobs: Record<string, (input: unknown) => object | Promise<object>> = {
+  'price-list': priceListJob,
   amount: amountJob,
   totals: totalsJob,
   equipment: equipmentJob,

@@ -1,6 +1,8 @@
 import { writeFileSync } from 'node:fs';
 import { parseArgs } from 'node:util';
 import { filesOf, MANIFEST_PATH, type Manifest } from '@/domain/catalogueFormat';
+import { Refusal } from '@/domain/refusal';
+import { withListPrices } from './listPrices';
 import { readSource } from './readSource';
 import { SourceError } from './sourceTable';
 import { writeRelease } from './writeRelease';
@@ -25,9 +27,11 @@ async function publish(): Promise<void> {
     options: {
       source: { type: 'string', default: 'catalogue/source' },
       out: { type: 'string', default: PUBLISHED },
+      prices: { type: 'string', multiple: true, default: [] },
     },
   });
   const source = readSource(values.source);
+  for (const path of values.prices) source.models = await withListPrices(source.models, path);
   const manifest = writeRelease(source, values.out);
   if (values.out === PUBLISHED) writeFileSync('catalogue/bundled.ts', bundleModule(manifest));
   console.log(
@@ -36,6 +40,6 @@ async function publish(): Promise<void> {
 }
 
 publish().catch((error: unknown) => {
-  console.error(error instanceof SourceError ? error.message : error);
+  console.error(error instanceof SourceError || error instanceof Refusal ? error.message : error);
   process.exitCode = 1;
 });

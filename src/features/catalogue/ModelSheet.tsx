@@ -10,8 +10,7 @@ import { formatForField, formatMoneyForField } from '@/i18n/format';
 import { dotted } from '@/i18n/message';
 import { getCatalogue } from '@/services/catalogue/catalogue';
 import { getModelRecord, saveModel } from '@/services/catalogue/ownModels';
-import { Checkbox } from '@/ui/Checkbox';
-import { SelectField } from '@/ui/form/choiceFields';
+import { CheckListField, SelectField } from '@/ui/form/choiceFields';
 import { Form } from '@/ui/form/Form';
 import { SubmitButton } from '@/ui/form/SubmitButton';
 import { NumberField, TextField } from '@/ui/form/TextField';
@@ -39,8 +38,7 @@ const text = {
 };
 
 function Pairings(): ReactElement | null {
-  const { values, setFieldValue } = useFormikContext<Typed>();
-  const { pairsWith } = values;
+  const { values } = useFormikContext<Typed>();
   const brand = compact(values.brand);
   const catalogue = useQuery(getCatalogue).data;
   const sameBrand = catalogue?.brands.find(({ name }) => compact(name) === brand)?.name;
@@ -51,19 +49,13 @@ function Pairings(): ReactElement | null {
   if (others.length === 0) return null;
   return (
     <Plate title={text.pairs}>
-      {others.map(({ id, reference, range }) => (
-        <Checkbox
-          key={id}
-          label={dotted(reference, range)}
-          checked={pairsWith.includes(id)}
-          onChange={(on) =>
-            setFieldValue(
-              'pairsWith',
-              on ? [...pairsWith, id] : pairsWith.filter((each) => each !== id),
-            )
-          }
-        />
-      ))}
+      <CheckListField
+        name="pairsWith"
+        options={others.map(({ id, reference, range }) => ({
+          value: id,
+          label: dotted(reference, range),
+        }))}
+      />
     </Plate>
   );
 }

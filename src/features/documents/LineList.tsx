@@ -28,10 +28,10 @@ export function LineRow({ line, onPress }: { line: Line; onPress?: Action }): Re
       fr: `TVA\u00a0${formatPercent(vatRate, 'fr')}`,
     },
   );
+  const [title = '', ...details] = line.label.split('\n');
+  const subtitle = inEachLanguage((language) => [...details, figures[language]].join('\n'));
   const value = 'totalHt' in line ? money(line.totalHt) : money(lineHt(line), line.indicative);
-  return (
-    <Row testID="line" title={line.label} subtitle={figures} value={value} onPress={onPress} />
-  );
+  return <Row testID="line" title={title} subtitle={subtitle} value={value} onPress={onPress} />;
 }
 
 interface Props<Item> {

@@ -11,12 +11,12 @@ import { AmountLine, totalsText } from '@/features/documents/TotalsPlate';
 import { common } from '@/i18n/common';
 import { formatForField, formatMoneyForField, formatPercent } from '@/i18n/format';
 import { Button } from '@/ui/Button';
-import { ChoiceField } from '@/ui/form/choiceFields';
+import { ChoiceField, SelectField } from '@/ui/form/choiceFields';
 import { Form } from '@/ui/form/Form';
 import { SubmitButton } from '@/ui/form/SubmitButton';
 import { NumberField, TextField } from '@/ui/form/TextField';
 import { useLanguage } from '@/ui/language';
-import { Inline } from '@/ui/layout';
+import { Column, Inline } from '@/ui/layout';
 import { Sheet } from '@/ui/Sheet';
 
 const text = {
@@ -111,8 +111,15 @@ export function LineSheet({
           hint={line.indicative ? text.indicative : undefined}
           autoFocus={Boolean(newLineKey && line.label)}
         />
-        <Inline>
+        <Inline align="flex-start">
           <NumberField fill name="qty" label={text.qty} />
+          <Column fill>
+            <SelectField
+              name="unit"
+              label={text.unit}
+              options={UNITS.map((value) => ({ value, label: value }))}
+            />
+          </Column>
           <NumberField fill name="discountPct" label={text.discount} unit="%" />
         </Inline>
         {rates.length > 1 && (
@@ -122,11 +129,6 @@ export function LineSheet({
             options={rates.map((value) => ({ value, label: formatPercent(value, language) }))}
           />
         )}
-        <ChoiceField
-          name="unit"
-          label={text.unit}
-          options={UNITS.map((value) => ({ value, label: value }))}
-        />
       </Sheet>
     </Form>
   );

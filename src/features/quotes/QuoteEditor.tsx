@@ -1,12 +1,14 @@
 import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import ListPlus from 'lucide-react-native/icons/list-plus';
+import Package from 'lucide-react-native/icons/package';
 import PenLine from 'lucide-react-native/icons/pen-line';
 import Send from 'lucide-react-native/icons/send';
 import Wrench from 'lucide-react-native/icons/wrench';
 import { observer } from 'mobx-react-lite';
 import { useState, type ReactElement } from 'react';
 import { documentTitle } from '@/domain/frozenDocument';
+import { itemLine, kitLines } from '@/domain/library';
 import { modelLine } from '@/domain/modelLine';
 import { ZERO } from '@/domain/money';
 import { startingRate } from '@/domain/quoteEditing';
@@ -15,6 +17,8 @@ import { RATES } from '@/domain/vat';
 import { ModelPicker } from '@/features/catalogue/ModelPicker';
 import { LineList, LineRow } from '@/features/documents/LineList';
 import { AmountLine, TotalsPlate, totalsText } from '@/features/documents/TotalsPlate';
+import { LibraryList } from '@/features/library/LibraryList';
+import { libraryText } from '@/features/library/text';
 import { common } from '@/i18n/common';
 import type { QuoteFile } from '@/services/quotes/quoteFile';
 import { Button } from '@/ui/Button';
@@ -27,8 +31,11 @@ import { useOverlays } from '@/ui/overlays';
 import { Plate } from '@/ui/Plate';
 import { Screen } from '@/ui/Screen';
 import { useServices } from '@/ui/services';
+import { Sheet } from '@/ui/Sheet';
 import { useActionMenu } from '@/ui/useActionMenu';
+import { KitOffer } from './KitOffer';
 import { LineSheet } from './LineSheet';
+import { MarginPlate } from './MarginPlate';
 import { MovableLine } from './MovableLine';
 import { QuoteSummary, SentCopies } from './QuoteSummary';
 import { TermsSheet } from './TermsSheet';
@@ -53,7 +60,9 @@ const LABOUR: OfferedLine = {
   unit: 'forfait',
 };
 
-type Open = { sheet: 'terms' | 'catalogue' } | { sheet: 'line'; line: PricedLine; isNew: boolean };
+type Open =
+  | { sheet: 'terms' | 'catalogue' | 'library' }
+  | { sheet: 'line'; line: PricedLine; isNew: boolean };
 
 export const QuoteEditor = observer(function QuoteEditor({
   quote,
@@ -75,6 +84,8 @@ export const QuoteEditor = observer(function QuoteEditor({
     },
     ...menuItems,
   ]);
+  const priced = content.lines.filter(isPriced);
+  const { markupPct } = company;
   const close = (): void => setOpen(null);
 
   function newLine(offered: OfferedLine): PricedLine {
@@ -85,6 +96,11 @@ export const QuoteEditor = observer(function QuoteEditor({
       discountPct: '0',
       vatRate: startingRate(offered.kind, content.vatTreatment, company),
     };
+  }
+
+  function addLines(offered: readonly OfferedLine[]): void {
+    for (const line of offered) draft.add(newLine(line));
+    close();
   }
 
   function remove(id: string): void {
@@ -123,7 +139,13 @@ export const QuoteEditor = observer(function QuoteEditor({
         lines={content.lines}
         extraData={reordering}
         header={
-          <QuoteSummary quote={{ ...quote, content }} onEdit={() => setOpen({ sheet: 'terms' })} />
+          <>
+            <QuoteSummary
+              quote={{ ...quote, content }}
+              onEdit={() => setOpen({ sheet: 'terms' })}
+            />
+            <KitOffer lines={priced} markupPct={markupPct} onAdd={addLines} />
+          </>
         }
         empty={<EmptyState icon={ListPlus} title={text.noLines} hint={text.noLinesHint} />}
         renderLine={(line) =>
@@ -140,12 +162,17 @@ export const QuoteEditor = observer(function QuoteEditor({
           <>
             <Plate title={text.addLine} flush>
               <Cells
-                columns={3}
+                columns={2}
                 cells={[
                   {
                     label: text.catalogue,
                     icon: BookOpen,
                     onPress: () => setOpen({ sheet: 'catalogue' }),
+                  },
+                  {
+                    label: libraryText.title,
+                    icon: Package,
+                    onPress: () => setOpen({ sheet: 'library' }),
                   },
                   {
                     label: text.labour,
@@ -161,6 +188,7 @@ export const QuoteEditor = observer(function QuoteEditor({
               />
             </Plate>
             <TotalsPlate totals={totals} />
+            <MarginPlate lines={priced} />
             <SentCopies quoteId={quote.id} />
           </>
         }
@@ -168,13 +196,15 @@ export const QuoteEditor = observer(function QuoteEditor({
       {menu}
       {open?.sheet === 'terms' && <TermsSheet draft={draft} onClose={close} />}
       {open?.sheet === 'catalogue' && (
-        <ModelPicker
-          onClose={close}
-          onPick={(model) => {
-            draft.add(newLine(modelLine(model)));
-            close();
-          }}
-        />
+        <ModelPicker onClose={close} onPick={(model) => addLines([modelLine(model)])} />
+      )}
+      {open?.sheet === 'library' && (
+        <Sheet title={libraryText.title} scroll={false} onClose={close}>
+          <LibraryList
+            onItem={(item) => addLines([itemLine(item, markupPct)])}
+            onKit={(kit) => addLines(kitLines([{ kit, count: '1' }], markupPct))}
+          />
+        </Sheet>
       )}
       {open?.sheet === 'line' && (
         <LineSheet

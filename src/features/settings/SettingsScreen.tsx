@@ -1,8 +1,11 @@
 import { router } from 'expo-router';
 import Building from 'lucide-react-native/icons/building';
+import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import KeyRound from 'lucide-react-native/icons/key-round';
+import Package from 'lucide-react-native/icons/package';
 import type { ReactElement } from 'react';
 import { profileTitle } from '@/features/company/CompanyScreen';
+import { libraryText } from '@/features/library/text';
 import { describeLicence, licenceTitle } from '@/features/licence/text';
 import { getCompany } from '@/services/company/company';
 import { getLicenceStatus } from '@/services/licence/licence';
@@ -43,6 +46,13 @@ export function SettingsScreen(): ReactElement {
           subtitle={company?.name}
           onPress={() => router.push('/company')}
         />
+        <Row
+          icon={FileSpreadsheet}
+          title={libraryText.myPrices}
+          subtitle={libraryText.importHint}
+          onPress={() => router.push('/prices')}
+        />
+        <Row icon={Package} title={libraryText.title} onPress={() => router.push('/library')} />
         <Row
           icon={KeyRound}
           title={licenceTitle}

@@ -1,7 +1,7 @@
 import { useField } from 'formik';
 import type { ReactElement } from 'react';
 import { Checkbox, type CheckboxProps } from '../Checkbox';
-import { Choice, type ChoiceProps } from '../Choice';
+import { Choice, type ChoiceProps, type Option } from '../Choice';
 import { Select } from '../Select';
 
 type Props<Value extends string> = Omit<ChoiceProps<Value>, 'value' | 'onChange' | 'error'> & {
@@ -31,4 +31,29 @@ export function CheckField({
 }: Pick<CheckboxProps, 'label' | 'hint'> & { name: string }): ReactElement {
   const { value, ...binding } = useBinding<boolean>(name);
   return <Checkbox {...box} {...binding} checked={value} />;
+}
+
+/** Any number of the options. The field's value is an array. */
+export function CheckListField({
+  name,
+  options,
+}: {
+  name: string;
+  options: readonly Option<string>[];
+}): ReactElement {
+  const { value: checked, onChange } = useBinding<string[]>(name);
+  return (
+    <>
+      {options.map(({ value, label }) => (
+        <Checkbox
+          key={value}
+          label={label}
+          checked={checked.includes(value)}
+          onChange={(on) =>
+            onChange(on ? [...checked, value] : checked.filter((each) => each !== value))
+          }
+        />
+      ))}
+    </>
+  );
 }

@@ -1,0 +1,1 @@
+export { PriceImportScreen as default } from '@/features/library/PriceImportScreen';
