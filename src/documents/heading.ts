@@ -1,12 +1,12 @@
 import { fromByteArray } from 'base64-js';
 import type { Content } from 'pdfmake/interfaces';
-import { addressLines, type Address } from '@/domain/address';
+import { addressLines, addressOnOneLine, type Address } from '@/domain/address';
 import { KIND_NAMES, type FrozenDocument } from '@/domain/frozenDocument';
 import { describeRegNo } from '@/domain/identifiers';
 import { formatDate } from '@/i18n/format';
 import { ACCENT, cells, stamp, TEXT_WIDTH, textLines } from './style';
 
-export function identifiers({ regNo, vatNo }: { regNo: string; vatNo: string }): string[] {
+function identifiers({ regNo, vatNo }: { regNo: string; vatNo: string }): string[] {
   return [regNo && describeRegNo(regNo), vatNo && `TVA ${vatNo}`].filter(Boolean);
 }
 
@@ -14,8 +14,29 @@ function party(label: string, who: FrozenDocument['seller' | 'buyer'], address: 
   return [
     stamp(label),
     { text: who.name, style: 'strong', fontSize: 11, margin: [0, 2, 0, 1] },
-    textLines([...addressLines(address), who.phone, who.email, ...identifiers(who)]),
+    textLines([
+      'legal' in who && who.legal.legalForm,
+      ...addressLines(address),
+      who.phone,
+      who.email,
+      ...identifiers(who),
+    ]),
   ];
+}
+
+export function parties({ seller, buyer }: FrozenDocument): Content {
+  const customer = buyer.type === 'company' ? buyer : { ...buyer, regNo: '', vatNo: '' };
+  return cells([
+    party('Entreprise', seller, seller.address),
+    party('Client', customer, buyer.billingAddress),
+  ]);
+}
+
+export function footerOf(seller: FrozenDocument['seller']): string {
+  const { name, address, legal } = seller;
+  return [name, legal.legalForm, addressOnOneLine(address), legal.registry, ...identifiers(seller)]
+    .filter(Boolean)
+    .join(' · ');
 }
 
 function facts(document: FrozenDocument): [string, string][] {
@@ -37,7 +58,7 @@ function facts(document: FrozenDocument): [string, string][] {
 
 /** The firm, the title, the dates, both parties and the site. */
 export function heading(document: FrozenDocument, logo: Uint8Array | null): Content[] {
-  const { seller, buyer, siteAddress, subject } = document;
+  const { seller, siteAddress, subject } = document;
   const revision =
     document.kind === 'quote' && document.revision > 1 ? ` · révision ${document.revision}` : '';
   const site = siteAddress ? addressLines(siteAddress) : [];
@@ -65,10 +86,7 @@ export function heading(document: FrozenDocument, logo: Uint8Array | null): Cont
     cells(
       facts(document).map(([label, value]) => [stamp(label), { text: value, style: 'strong' }]),
     ),
-    cells([
-      party('Entreprise', seller, seller.address),
-      party('Client', buyer, buyer.billingAddress),
-    ]),
+    parties(document),
     { text: subject, style: 'name', margin: [0, 2, 0, 1] },
     { text: site.length > 0 ? `Lieu des travaux : ${site.join(', ')}` : '', margin: [0, 0, 0, 8] },
   ];

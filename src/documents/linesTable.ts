@@ -1,6 +1,6 @@
 import type { Content, TableCell } from 'pdfmake/interfaces';
 import type { FrozenLine, FrozenPricedLine } from '@/domain/frozenDocument';
-import { isPriced } from '@/domain/quoteLine';
+import { isPriced, sectionTotals } from '@/domain/quoteLine';
 import { formatDecimal, formatMoney, formatPercent, NO_BREAK_SPACE } from '@/i18n/format';
 import { INK, rowsLayout, TEXT_WIDTH, WASH } from './style';
 
@@ -45,25 +45,33 @@ export function linesTable(lines: readonly FrozenLine[]): Content {
       alignment: column ? 'right' : 'left',
     }),
   );
-  const rows = lines.map((line): TableCell[] =>
-    isPriced(line)
-      ? [
-          { text: line.label },
-          ...figures.map(({ read }): TableCell => ({
-            text: read(line),
-            alignment: 'right',
-            noWrap: true,
-          })),
-        ]
-      : [
-          {
-            text: line.label,
-            colSpan: header.length,
-            ...(line.kind === 'section' && { font: 'heading', fillColor: WASH }),
-          },
-          ...figures.map(() => ({})),
-        ],
-  );
+  const subtotals = sectionTotals(lines, ({ totalHt }) => totalHt);
+  const rows = lines.map((line): TableCell[] => {
+    if (isPriced(line))
+      return [
+        { text: line.label },
+        ...figures.map(({ read }): TableCell => ({
+          text: read(line),
+          alignment: 'right',
+          noWrap: true,
+        })),
+      ];
+    const subtotal = subtotals.get(line.id);
+    const spanned = figures.map(() => ({}));
+    if (subtotal === undefined) return [{ text: line.label, colSpan: header.length }, ...spanned];
+    const band = { font: 'heading', fillColor: WASH };
+    return [
+      { text: line.label, colSpan: header.length - 2, ...band },
+      ...spanned.slice(2),
+      {
+        text: `Sous-total ${formatMoney(subtotal, 'fr')}`,
+        colSpan: 2,
+        alignment: 'right',
+        ...band,
+      },
+      {},
+    ];
+  });
   return {
     layout: rowsLayout,
     table: {

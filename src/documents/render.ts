@@ -1,5 +1,6 @@
 import pdfMake from 'pdfmake/build/pdfmake';
 import type { Content } from 'pdfmake/interfaces';
+import { attachFacturX, type OpenPdf } from './attachFacturX';
 import { coverCharacters, MAIN_FONTS, type FontName, type LoadFont } from './fonts';
 import { INK, MARGIN, styles } from './style';
 
@@ -8,6 +9,7 @@ export interface Layout {
   content: Content[];
   /** Repeated at the foot of each page, beside its number. */
   footer: string;
+  facturXml?: string;
 }
 
 const installed = new Map<FontName, Promise<void>>();
@@ -18,10 +20,7 @@ async function install(name: FontName, load: LoadFont): Promise<void> {
   pdfMake.addFonts({ [name]: { normal: name } });
 }
 
-export async function installFonts(
-  load: LoadFont,
-  names: readonly FontName[] = MAIN_FONTS,
-): Promise<void> {
+async function installFonts(load: LoadFont, names: readonly FontName[]): Promise<void> {
   for (const name of names) {
     const installing = installed.get(name) ?? install(name, load);
     installed.set(name, installing);
@@ -34,7 +33,7 @@ export async function installFonts(
 
 /** Lays out A4 pages as PDF/A-3b, with the fonts embedded. */
 export async function render(
-  { title, content, footer }: Layout,
+  { title, content, footer, facturXml }: Layout,
   load: LoadFont,
 ): Promise<Uint8Array<ArrayBuffer>> {
   const foot = { text: footer, style: 'small', fontSize: 7 };
@@ -66,5 +65,6 @@ export async function render(
       ],
     }),
   });
+  if (facturXml) attachFacturX((await pdf.getStream()) as unknown as OpenPdf, facturXml);
   return new Uint8Array(await pdf.getBuffer());
 }

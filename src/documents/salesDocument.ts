@@ -1,14 +1,15 @@
 import type { Content } from 'pdfmake/interfaces';
-import { addressOnOneLine } from '@/domain/address';
+
 import { documentTitle, type FrozenDocument } from '@/domain/frozenDocument';
+import { facturXml } from './facturX';
 import type { LoadFont } from './fonts';
-import { heading, identifiers } from './heading';
+import { footerOf, heading } from './heading';
+import { evidencePage, withdrawalPage } from './homeSalePages';
 import { linesTable } from './linesTable';
+import { paymentCode } from './paymentCode';
 import { render } from './render';
 import { signatureBlock } from './signatureBlock';
 import { totalsBlock } from './totalsBlock';
-
-export { installFonts } from './render';
 
 /** A quote, an invoice or a credit note. */
 export function renderSalesDocument(
@@ -18,21 +19,26 @@ export function renderSalesDocument(
 ): Promise<Uint8Array<ArrayBuffer>> {
   const { seller, lines, mentions } = document;
   const terms = mentions.map(({ title, text }): Content => ({
-    fontSize: 8.5,
-    margin: [0, 0, 0, 6],
-    stack: [{ text: title, style: 'strong' }, { text }],
+    fontSize: 8,
+    margin: [0, 0, 0, 4],
+    text: [{ text: `${title}. `, style: 'strong' }, { text }],
   }));
+  const ending =
+    document.kind === 'quote'
+      ? [signatureBlock(document), ...withdrawalPage(document), ...evidencePage(document)]
+      : paymentCode(document);
   return render(
     {
       title: documentTitle(document).fr,
-      footer: [seller.name, addressOnOneLine(seller.address), ...identifiers(seller)].join(' · '),
+      footer: footerOf(seller),
       content: [
         ...heading(document, logo),
         linesTable(lines),
         totalsBlock(document),
         ...terms,
-        ...(document.kind === 'quote' ? [signatureBlock(document.signature)] : []),
+        ...ending,
       ],
+      facturXml: document.kind === 'quote' ? undefined : facturXml(document),
     },
     load,
   );

@@ -1,5 +1,6 @@
 import type { Content } from 'pdfmake/interfaces';
-import type { Drawing, Signature } from '@/domain/signature';
+import type { FrozenQuote } from '@/domain/frozenDocument';
+import type { Drawing } from '@/domain/signature';
 import { formatInstant } from '@/i18n/format';
 import { cells, INK, stamp } from './style';
 
@@ -13,16 +14,18 @@ function drawn({ width, height, paths }: Drawing): Content {
   };
 }
 
-/** The customer's agreement, or the box in which to give it on paper. */
-export function signatureBlock(signature: Signature | null): Content {
+/** Both signatures, or the boxes in which to give them on paper. */
+export function signatureBlock({ signature, seller }: FrozenQuote): Content {
   const words = signature
     ? [
         { text: signature.name, style: 'strong' },
         { text: `Signé le ${formatInstant(signature.signedAt)} (${signature.timeZone})` },
       ]
     : [{ text: 'Nom, date et signature du client' }];
+  const blank: Content = { text: ' ', margin: [0, 0, 0, 50] };
+  const own = seller.legal.signature;
   return cells([
-    [stamp('Bon pour accord'), ...words],
-    signature ? drawn(signature.drawing) : { text: ' ', margin: [0, 0, 0, 56] },
+    [stamp('Pour l’entreprise'), { text: seller.name, style: 'strong' }, own ? drawn(own) : blank],
+    [stamp('Bon pour accord'), ...words, signature ? drawn(signature.drawing) : blank],
   ]);
 }

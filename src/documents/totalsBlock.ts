@@ -1,6 +1,7 @@
 import type { Content, TableCell } from 'pdfmake/interfaces';
 import type { FrozenDocument } from '@/domain/frozenDocument';
 import { negate, type Cents } from '@/domain/money';
+import { leftToPay } from '@/domain/quote';
 import { formatMoney, formatPercent } from '@/i18n/format';
 import { INK, rowsLayout, stamp } from './style';
 
@@ -9,7 +10,9 @@ function amount(value: Cents): { text: string; alignment: 'right'; noWrap: true 
 }
 
 /** VAT by rate beside the totals. It is never split across pages. */
-export function totalsBlock({ totals, discountHt, kind }: FrozenDocument): Content {
+export function totalsBlock(document: FrozenDocument): Content {
+  const { totals, discountHt, kind, subsidies } = document;
+  const deposit = document.kind === 'quote' && document.deposit;
   const taxed = totals.byRate.filter(({ rate }) => rate !== '0');
   const band = { font: 'heading', fontSize: 12, color: '#FFFFFF', fillColor: INK };
   const total = taxed.length > 0 ? 'Total TTC' : 'Total';
@@ -21,6 +24,16 @@ export function totalsBlock({ totals, discountHt, kind }: FrozenDocument): Conte
       { text: kind === 'creditNote' ? `${total} à votre crédit` : total, ...band },
       { ...amount(totals.totalTtc), ...band },
     ],
+    ...subsidies.map((subsidy) => [{ text: subsidy.label }, amount(negate(subsidy.amount))]),
+    ...(subsidies.length > 0
+      ? [
+          [
+            { text: 'Reste à payer', style: 'strong' },
+            { ...amount(leftToPay(totals, subsidies)), style: 'strong' },
+          ],
+        ]
+      : []),
+    ...(deposit ? [[{ text: 'dont acompte TTC' }, amount(deposit.totalTtc)]] : []),
   ];
   const byRate: TableCell[][] = [
     [

@@ -1,4 +1,5 @@
 import { EMPTY_ADDRESS, type Address } from './address';
+import { NO_LEGAL_PROFILE, type LegalProfile } from './legalProfile';
 import type { Decimal } from './money';
 import type { VatRate, VatRegime } from './vat';
 
@@ -20,6 +21,7 @@ export interface Company {
   paymentDays: number;
   /** Added to an equipment's purchase cost to give its selling price. */
   markupPct: Decimal;
+  legal: LegalProfile;
 }
 
 export const NEW_COMPANY: Company = {
@@ -36,6 +38,7 @@ export const NEW_COMPANY: Company = {
   paymentTerms: 'Paiement par virement ou par chèque.',
   paymentDays: 30,
   markupPct: '30',
+  legal: NO_LEGAL_PROFILE,
 };
 
 /** Onboarding saves a name only together with every other field that a quote requires. */

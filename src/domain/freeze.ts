@@ -1,18 +1,24 @@
 import type { Company } from './company';
 import type { Customer } from './customer';
-import { addDays } from './dates';
 import {
   SNAPSHOT_VERSION,
-  type DocumentReference,
-  type FrozenInvoice,
+  type FrozenBase,
   type FrozenLine,
   type FrozenQuote,
+  type Mention,
 } from './frozenDocument';
-import { mentionsFor } from './legal/mentions';
+import { hasGoods, mentionsFor, type Unworded } from './legal/mentions';
+import { withdrawalPages } from './legal/withdrawal';
 import type { Project } from './project';
-import { quoteTotals, type Quote } from './quote';
+import { quoteTotals, type Quote, type QuoteContent } from './quote';
 import { isPriced, type QuoteLine } from './quoteLine';
 import { depositTotals, lineHt } from './totals';
+
+export interface Parties {
+  project: Project;
+  customer: Customer;
+  company: Company;
+}
 
 function freezeLine(line: QuoteLine): FrozenLine {
   if (!isPriced(line)) return line;
@@ -20,59 +26,51 @@ function freezeLine(line: QuoteLine): FrozenLine {
   return { ...printed, totalHt: lineHt(line) };
 }
 
-function withMentions<
-  Document extends Omit<FrozenQuote, 'mentions'> | Omit<FrozenInvoice, 'mentions'>,
->(document: Document): Document & Pick<FrozenQuote, 'mentions'> {
+export function withMentions<Document extends Unworded>(
+  document: Document,
+): Document & { mentions: Mention[] } {
   return { ...document, mentions: mentionsFor(document) };
 }
 
-/** Copies what a quote prints, and nothing that the customer must not see. */
-export function frozenQuote(
-  { number, revision, content }: Quote,
-  project: Project,
-  customer: Customer,
-  company: Company,
-): FrozenQuote {
+/** Copies what a document prints, and nothing that the customer must not see. */
+export function frozenContent(
+  content: QuoteContent,
+  { project, customer, company }: Parties,
+): Omit<FrozenBase, 'number' | 'issueDate' | 'mentions'> {
   const { markupPct, defaultVat, quoteValidityDays, ...seller } = company;
   const { id, notes, createdAt, updatedAt, ...buyer } = customer;
-  const totals = quoteTotals(content);
-  return withMentions({
-    ...content,
-    kind: 'quote' as const,
+  const { subject, vatTreatment, discountHt, completionDate, orderNo } = content;
+  return {
     version: SNAPSHOT_VERSION,
-    number,
-    revision,
     seller,
     buyer,
     siteAddress: project.siteAddress,
+    subject,
+    vatTreatment,
+    discountHt,
+    completionDate,
+    orderNo,
     lines: content.lines.map(freezeLine),
     subsidies: [...content.subsidies],
-    totals,
-    deposit: content.deposit && depositTotals(totals, content.deposit),
+    totals: quoteTotals(content),
+  };
+}
+
+export function frozenQuote({ number, revision, content }: Quote, parties: Parties): FrozenQuote {
+  const base = frozenContent(content, parties);
+  const { issueDate, validUntil, deposit, place, waste } = content;
+  return withMentions({
+    ...base,
+    kind: 'quote' as const,
+    number,
+    revision,
+    issueDate,
+    validUntil,
+    place,
+    waste,
+    deposit: deposit && depositTotals(base.totals, deposit),
+    withdrawal: place === 'home' ? withdrawalPages(base.seller, hasGoods(base)) : null,
     signature: null,
-  });
-}
-
-/** The invoice for a whole quote. Payment runs from the end of the work, or from today if that is past. */
-export function invoiceOfQuote(quote: FrozenQuote, issue: DocumentReference): FrozenInvoice {
-  const { revision, validUntil, deposit, signature, ...shared } = quote;
-  const start = quote.completionDate > issue.issueDate ? quote.completionDate : issue.issueDate;
-  return withMentions({
-    ...shared,
-    ...issue,
-    kind: 'invoice' as const,
-    dueDate: addDays(start, quote.seller.paymentDays),
-    quote: { number: quote.number, issueDate: quote.issueDate },
-    cites: [],
-  });
-}
-
-export function wholeCreditNote(invoice: FrozenInvoice, issue: DocumentReference): FrozenInvoice {
-  return withMentions({
-    ...invoice,
-    ...issue,
-    kind: 'creditNote' as const,
-    dueDate: issue.issueDate,
-    cites: [{ number: invoice.number, issueDate: invoice.issueDate }],
+    evidence: null,
   });
 }

@@ -5,8 +5,9 @@ import type { Address } from './address';
 import type { Company } from './company';
 import type { CustomerDetails } from './customer';
 import type { IsoDate } from './dates';
+import type { WithdrawalPages } from './legal/withdrawal';
 import type { Cents } from './money';
-import type { Subsidy } from './quote';
+import type { SigningPlace, Subsidy } from './quote';
 import type { PricedLine, WordsLine } from './quoteLine';
 import type { Signature } from './signature';
 import type { Totals } from './totals';
@@ -35,7 +36,7 @@ export interface DocumentReference {
   issueDate: IsoDate;
 }
 
-interface FrozenBase extends DocumentReference {
+export interface FrozenBase extends DocumentReference {
   version: typeof SNAPSHOT_VERSION;
   seller: Seller;
   buyer: Buyer;
@@ -49,6 +50,7 @@ interface FrozenBase extends DocumentReference {
   subsidies: Subsidy[];
   /** When the work was, or is planned to be, finished. */
   completionDate: IsoDate;
+  orderNo: string;
   mentions: Mention[];
 }
 
@@ -57,7 +59,12 @@ export interface FrozenQuote extends FrozenBase {
   revision: number;
   validUntil: IsoDate;
   deposit: Totals | null;
+  place: SigningPlace;
+  waste: string;
+  withdrawal: WithdrawalPages | null;
   signature: Signature | null;
+  /** The hash of the PDF that the signer was shown, and the boxes that they ticked. */
+  evidence: { shownSha256: string; consents: string[] } | null;
 }
 
 export type InvoiceKind = 'invoice' | 'deposit' | 'balance' | 'creditNote';
@@ -66,6 +73,10 @@ export type InvoiceKind = 'invoice' | 'deposit' | 'balance' | 'creditNote';
 export interface FrozenInvoice extends FrozenBase {
   kind: InvoiceKind;
   dueDate: IsoDate;
+  /** Set while a signature at home bars any payment. */
+  payableFrom: IsoDate | null;
+  /** On a credit note, the kind of invoice that it takes back. */
+  credits?: InvoiceKind;
   quote: DocumentReference | null;
   /** The invoice that a credit note takes back, or the deposits that a balance deducts. */
   cites: DocumentReference[];

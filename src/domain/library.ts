@@ -82,8 +82,11 @@ export function kitLines(
   );
 }
 
-/** Over the lines whose cost is known. */
-export function marginOf(lines: readonly PricedLine[]): {
+/** Over the lines whose cost is known, which bear all of an overall discount. */
+export function marginOf(
+  lines: readonly PricedLine[],
+  discountHt = ZERO,
+): {
   soldHt: Cents;
   marginHt: Cents;
   uncosted: number;
@@ -98,7 +101,7 @@ export function marginOf(lines: readonly PricedLine[]): {
           },
         ],
   );
-  const soldHt = sum(costed.map(({ sold }) => sold));
+  const soldHt = subtract(sum(costed.map(({ sold }) => sold)), discountHt);
   return {
     soldHt,
     marginHt: subtract(soldHt, sum(costed.map(({ cost }) => cost))),

@@ -3,7 +3,15 @@ import type { IsoDate, IsoInstant } from './dates';
 import { dateField, moneyField } from './fields';
 import type { Cents } from './money';
 
-export const PAYMENT_MEANS = ['transfer', 'cheque', 'card', 'cash'] as const;
+export const PAYMENT_MEANS = ['transfer', 'cheque', 'card', 'cash', 'subsidy'] as const;
+
+export const MEANS_NAMES = {
+  transfer: { en: 'Transfer', fr: 'Virement' },
+  cheque: { en: 'Cheque', fr: 'Chèque' },
+  card: { en: 'Card', fr: 'Carte' },
+  cash: { en: 'Cash', fr: 'Espèces' },
+  subsidy: { en: 'Subsidy', fr: 'Aide' },
+};
 
 export const paymentSchema = z.object({
   date: dateField,

@@ -31,6 +31,7 @@ export interface PriceRow {
 
 export const REJECTIONS = {
   noReference: { en: 'no reference', fr: 'référence absente' },
+  total: { en: 'a total, not an item', fr: 'un total, pas un article' },
   noPrice: { en: 'no price', fr: 'prix absent' },
   notPrice: {
     en: 'the price is not an amount in euros above zero',
@@ -81,6 +82,7 @@ const HEADERS = {
   // QT: how many units the price is for.
   per: [/^qt$/],
 };
+const TOTAL = /^(sous[ -])?tota(l|ux)( .*)?$/i;
 const WITH_TAX = /ttc|t t c/;
 const UNIT_CODES: Record<string, Unit> = {
   m: 'm',
@@ -163,7 +165,9 @@ export function readPrices(
       ? 'shifted'
       : reference === ''
         ? 'noReference'
-        : readPrice(cells[layout.price] ?? '', Number(read(perColumn)));
+        : TOTAL.test(reference)
+          ? 'total'
+          : readPrice(cells[layout.price] ?? '', Number(read(perColumn)));
     const key = reference.toUpperCase();
     const earlier = kept.get(key);
     if (typeof priceHt === 'string') {

@@ -1,11 +1,16 @@
 import type { IsoDate, IsoInstant } from './dates';
-import type { Cents } from './money';
+import type { JobKind } from './legal/jobRates';
+import { subtract, sum, type Cents } from './money';
 import { isPriced, type QuoteLine } from './quoteLine';
 import { computeTotals, type Deposit, type Totals } from './totals';
 import type { VatTreatment } from './vat';
 
 export const QUOTE_STATUSES = ['draft', 'sent', 'signed', 'refused'] as const;
 export type QuoteStatus = (typeof QUOTE_STATUSES)[number];
+
+/** At the customer's home, at the firm's, or at home for an urgent repair. */
+export const SIGNING_PLACES = ['home', 'premises', 'urgent'] as const;
+export type SigningPlace = (typeof SIGNING_PLACES)[number];
 
 /** A grant that comes off after the total with tax. */
 export interface Subsidy {
@@ -25,6 +30,13 @@ export interface QuoteContent {
   discountHt: Cents;
   deposit: Deposit | null;
   subsidies: readonly Subsidy[];
+  /** Null until the questions on VAT are answered. */
+  job: JobKind | null;
+  place: SigningPlace;
+  /** The job's waste: how much, how it is removed, and at what cost. */
+  waste: string;
+  /** A business customer's order number. */
+  orderNo: string;
 }
 
 export interface Quote {
@@ -57,4 +69,8 @@ export function isOpen(status: QuoteStatus): boolean {
 
 export function isExpired(status: QuoteStatus, validUntil: IsoDate, today: IsoDate): boolean {
   return isOpen(status) && today > validUntil;
+}
+
+export function leftToPay({ totalTtc }: Totals, subsidies: readonly Subsidy[]): Cents {
+  return subtract(totalTtc, sum(subsidies.map(({ amount }) => amount)));
 }

@@ -9,9 +9,10 @@ import {
   percentField,
   requiredText,
 } from './fields';
+import { JOB_RATES } from './legal/jobRates';
 import type { QuoteContent } from './quote';
 import { isPriced, UNITS, type PricedLine, type QuoteLine } from './quoteLine';
-import { RATES, VAT_RATES, type VatRate, type VatTreatment } from './vat';
+import { RATES, VAT_RATES, type VatRate } from './vat';
 
 const text = {
   beforeIssue: { en: 'This is before the quote’s date.', fr: 'Cette date précède celle du devis.' },
@@ -43,26 +44,45 @@ export const quoteTermsSchema = z
     because(text.beforeIssue, 'validUntil'),
   );
 
+export const wordsSchema = lineSchema.pick({ label: true });
+
 /** Equipment and its supplies take the standard rate until the job is known to qualify for less. */
 export function startingRate(
   kind: PricedLine['kind'],
-  treatment: VatTreatment,
+  { vatTreatment, job }: QuoteContent,
   { defaultVat }: Company,
 ): VatRate {
-  const { allowed, standard } = RATES[treatment];
-  return kind === 'equipment' || kind === 'supply' || !allowed.includes(defaultVat)
-    ? standard
-    : defaultVat;
+  const { allowed, standard } = RATES[vatTreatment];
+  const goods = kind === 'equipment' || kind === 'supply';
+  if (job && vatTreatment === 'mainland') return JOB_RATES[job][goods ? 'equipment' : 'labour'];
+  return goods || !allowed.includes(defaultVat) ? standard : defaultVat;
 }
 
-/** An open quote follows the firm's regime, should that change. A rate that it lacks becomes the standard one. */
-export function underRegime(content: QuoteContent, { vatRegime }: Company): QuoteContent {
-  if (content.vatTreatment === vatRegime) return content;
-  const { allowed, standard } = RATES[vatRegime];
-  const lines = content.lines.map((line) =>
-    isPriced(line) && !allowed.includes(line.vatRate) ? { ...line, vatRate: standard } : line,
-  );
-  return { ...content, vatTreatment: vatRegime, lines };
+/** Applies new answers on VAT to every line. */
+export function withVat(
+  content: QuoteContent,
+  answers: Partial<Pick<QuoteContent, 'job' | 'vatTreatment'>>,
+  company: Company,
+): QuoteContent {
+  const changed = { ...content, ...answers };
+  return {
+    ...changed,
+    lines: content.lines.map((line) =>
+      isPriced(line) ? { ...line, vatRate: startingRate(line.kind, changed, company) } : line,
+    ),
+  };
+}
+
+export function chargesVat({ vatRegime }: Company): boolean {
+  return vatRegime === 'mainland' || vatRegime === 'overseas';
+}
+
+/** An open quote follows the firm's regime, should that change. */
+export function underRegime(content: QuoteContent, company: Company): QuoteContent {
+  const fits =
+    content.vatTreatment === company.vatRegime ||
+    (content.vatTreatment === 'reverseCharge' && chargesVat(company));
+  return fits ? content : withVat(content, { vatTreatment: company.vatRegime }, company);
 }
 
 export function insertLine(

@@ -1,4 +1,4 @@
-import type { Cents } from './money';
+import { sum, ZERO, type Cents } from './money';
 import type { Priced } from './totals';
 
 /** As printed on documents. */
@@ -35,4 +35,19 @@ export function isPriced<Line extends Pick<QuoteLine, 'kind'>>(
   line: Line,
 ): line is Exclude<Line, WordsLine> {
   return line.kind !== 'section' && line.kind !== 'text';
+}
+
+/** The total of each section, by the id of its title. */
+export function sectionTotals<Line extends Pick<QuoteLine, 'id' | 'kind'>>(
+  lines: readonly Line[],
+  amountOf: (line: Exclude<Line, WordsLine>) => Cents,
+): Map<string, Cents> {
+  const totals = new Map<string, Cents>();
+  let section: string | null = null;
+  for (const line of lines) {
+    if (line.kind === 'section') totals.set((section = line.id), ZERO);
+    if (section !== null && isPriced(line))
+      totals.set(section, sum([totals.get(section) ?? ZERO, amountOf(line)]));
+  }
+  return totals;
 }

@@ -4,8 +4,13 @@ const urlOf = ({ bytes, mimeType }: OutgoingFile): string =>
   URL.createObjectURL(new Blob([bytes], { type: mimeType }));
 
 export const outbox: Outbox = {
-  async share(files) {
-    for (const file of files) {
+  async share(files, note) {
+    const letter = note && {
+      name: 'message.txt',
+      mimeType: 'text/plain',
+      bytes: new TextEncoder().encode(`${note.subject}\n\n${note.body}`),
+    };
+    for (const file of letter ? [...files, letter] : files) {
       const link = Object.assign(document.createElement('a'), {
         href: urlOf(file),
         download: file.name,

@@ -68,9 +68,11 @@ test('the whole job survives a reload, and calls no other server @both', async (
   await button(page, 'Mark paid').click();
   await field(page, 'Amount').fill('671,60');
   await button(page, 'Save').click();
+  await agree(page, 'Record it anyway');
   await expect(marked(page, 'due')).toHaveText('4000.00 €');
   await button(page, 'Mark paid').click();
   await button(page, 'Save').click();
+  await agree(page, 'Record it anyway');
   await expect(shown(page, /^Paid$/)).toBeVisible();
   await chooseFromMenu(page, 'Create a credit note');
   await agree(page, 'Create a credit note');

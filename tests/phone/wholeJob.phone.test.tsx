@@ -60,6 +60,7 @@ test('the whole job, through the real router', async () => {
   ]) {
     await fireEvent(pad, event, { nativeEvent: { locationX: at * 2, locationY: at } });
   }
+  await fireEvent.press(screen.getByRole('checkbox', { name: /voie électronique/ }));
   await press('Confirm');
   await screen.findByText(/^Invoice F-\d{4}-0001$/, {}, patient);
   // (1290 + 430 + 320 + 360) × 1.3 × 1.2

@@ -78,3 +78,26 @@ export async function seedQuote(
     quoteId: await createQuote(ctx, ids.projectId, { lines: [line()], ...content }),
   };
 }
+
+export const business: Partial<CustomerDetails> = {
+  type: 'company',
+  name: 'Bâtiment Exemple',
+  regNo: '000000026',
+  vatNo: 'FR90000000026',
+};
+
+export const fullCompany: Company = {
+  ...company,
+  legal: {
+    ...company.legal,
+    legalForm: 'SARL au capital de 5 000 €',
+    registry: 'RCS Lyon',
+    insurer:
+      'Assurances Exemple, 1 place Exemple, 75001 Paris. Contrat 0001, France métropolitaine.',
+    mediator: 'Médiation Exemple, 2 rue Exemple, 75002 Paris, mediation.example',
+    fluidCertificate: 'N° 0000001',
+    wasteSite: 'Déchetterie professionnelle Exemple, Lyon',
+    iban: 'FR7630006000011234567890189',
+    signature: drawing,
+  },
+};

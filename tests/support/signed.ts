@@ -2,7 +2,11 @@ import type { Context } from '@/services/context';
 import { prepareOffer, signQuote } from '@/services/signing/signQuote';
 import { drawing, seedQuote } from './records';
 
-export const signer = { name: 'Hélène Exemple', drawing };
+export const signer = {
+  name: 'Hélène Exemple',
+  drawing,
+  consents: ['electronicCopy', 'reducedVat', 'urgent'],
+};
 
 export async function sign(ctx: Context, quoteId: string) {
   return signQuote(ctx, await prepareOffer(ctx, quoteId), signer);

@@ -44,7 +44,7 @@ export function CompanyScreen({ welcome = false }: { welcome?: boolean }): React
             paymentDays: String(company.paymentDays),
             markupPct: formatForField(company.markupPct, language),
           }}
-          onSubmit={(typed) => saveCompany(ctx, typed).then(leave)}
+          onSubmit={(typed) => saveCompany(ctx, { ...company, ...typed }).then(leave)}
         >
           <Screen
             title={welcome ? text.welcome : profileTitle}

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { FrozenLine } from '@/domain/frozenDocument';
+import type { Cents } from '@/domain/money';
 import { isPriced, type QuoteLine } from '@/domain/quoteLine';
 import { lineHt } from '@/domain/totals';
 import { formatDecimal, formatMoney, formatPercent } from '@/i18n/format';
@@ -14,8 +15,24 @@ import type { Action } from '@/ui/usePress';
 
 type Line = QuoteLine | FrozenLine;
 
-export function LineRow({ line, onPress }: { line: Line; onPress?: Action }): ReactElement {
-  if (!isPriced(line)) return <Row title={line.label} onPress={onPress} />;
+export function LineRow({
+  line,
+  subtotal,
+  onPress,
+}: {
+  line: Line;
+  subtotal?: Cents;
+  onPress?: Action;
+}): ReactElement {
+  if (!isPriced(line))
+    return (
+      <Row
+        title={line.label}
+        selected={line.kind === 'section'}
+        value={subtotal === undefined ? undefined : money(subtotal)}
+        onPress={onPress}
+      />
+    );
   const { qty, unit, unitHt, discountPct, vatRate } = line;
   const figures = dotted(
     inEachLanguage(

@@ -3,18 +3,23 @@ import FileText from 'lucide-react-native/icons/file-text';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { listProjectDocuments } from '@/services/documents/documentLists';
+import { createInvoiceDraft, listInvoiceDrafts } from '@/services/invoices/invoiceDrafts';
 import { createQuote } from '@/services/quotes/quotes';
 import { Body } from '@/ui/Body';
 import { Button } from '@/ui/Button';
 import { EmptyState } from '@/ui/EmptyState';
+import { Inline } from '@/ui/layout';
 import { Loaded } from '@/ui/Loaded';
 import { Plate } from '@/ui/Plate';
+import { Row } from '@/ui/Row';
 import { useServices } from '@/ui/services';
 import { useQuery } from '@/ui/useQuery';
 import { DocumentRow } from './DocumentRow';
 
 const text = {
   newQuote: { en: 'New quote', fr: 'Nouveau devis' },
+  newInvoice: { en: 'New invoice', fr: 'Facture sans devis' },
+  drafts: { en: 'Invoices not yet issued', fr: 'Factures à émettre' },
   empty: { en: 'No quote yet', fr: 'Pas encore de devis' },
   hint: {
     en: 'Add equipment to a quote from the Equipment tab, or start a blank one.',
@@ -24,18 +29,36 @@ const text = {
 
 export function ProjectDocumentsTab({ projectId }: { projectId: string }): ReactElement {
   const ctx = useServices();
+  const drafts = useQuery(listInvoiceDrafts, projectId).data ?? [];
   const query = useQuery(listProjectDocuments, projectId);
   return (
     <Body
       footer={
-        <Button
-          label={text.newQuote}
-          icon={Plus}
-          variant="primary"
-          onPress={async () => router.push(`/quotes/${await createQuote(ctx, projectId)}`)}
-        />
+        <Inline>
+          <Button
+            fill
+            label={text.newInvoice}
+            onPress={async () =>
+              router.push(`/invoice-drafts/${await createInvoiceDraft(ctx, projectId)}`)
+            }
+          />
+          <Button
+            fill
+            label={text.newQuote}
+            icon={Plus}
+            variant="primary"
+            onPress={async () => router.push(`/quotes/${await createQuote(ctx, projectId)}`)}
+          />
+        </Inline>
       }
     >
+      {drafts.length > 0 && (
+        <Plate title={text.drafts} flush>
+          {drafts.map(({ id, subject }) => (
+            <Row key={id} title={subject} onPress={() => router.push(`/invoice-drafts/${id}`)} />
+          ))}
+        </Plate>
+      )}
       <Loaded query={query}>
         {(documents) =>
           documents.length === 0 ? (

@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
-import type { Cents } from '@/domain/money';
+import { negate, type Cents } from '@/domain/money';
+import { leftToPay, type Subsidy } from '@/domain/quote';
 import type { RateTotal, Totals } from '@/domain/totals';
 import { formatMoney, formatPercent } from '@/i18n/format';
-import type { Message } from '@/i18n/message';
+import type { Label, Message } from '@/i18n/message';
 import { money } from '@/i18n/money';
 import { Inline } from '@/ui/layout';
 import { Plate } from '@/ui/Plate';
@@ -10,6 +11,9 @@ import { Text } from '@/ui/Text';
 
 export const totalsText = {
   title: { en: 'Totals', fr: 'Totaux' },
+  discount: { en: 'Overall discount', fr: 'Remise globale' },
+  left: { en: 'Left to pay', fr: 'Reste à payer' },
+  deposit: { en: 'Of which deposit', fr: 'Dont acompte' },
   ht: { en: 'Total before tax', fr: 'Total HT' },
   vat: { en: 'Total VAT', fr: 'Total TVA' },
   ttc: { en: 'Total with tax', fr: 'Total TTC' },
@@ -20,7 +24,7 @@ export const totalsText = {
 };
 
 interface AmountProps {
-  label: Message;
+  label: Label;
   amount: Cents;
   variant?: 'small' | 'body' | 'title';
   testID?: string;
@@ -40,9 +44,17 @@ export function AmountLine({ label, amount, variant = 'body', testID }: AmountPr
   );
 }
 
-export function TotalsPlate({ totals }: { totals: Totals }): ReactElement {
+interface Props {
+  totals: Totals;
+  discountHt: Cents;
+  subsidies: readonly Subsidy[];
+  deposit?: Totals | null;
+}
+
+export function TotalsPlate({ totals, discountHt, subsidies, deposit }: Props): ReactElement {
   return (
     <Plate title={totalsText.title}>
+      {discountHt > 0 && <AmountLine label={totalsText.discount} amount={negate(discountHt)} />}
       <AmountLine label={totalsText.ht} amount={totals.totalHt} testID="total-ht" />
       {totals.byRate.map(
         (share) =>
@@ -62,6 +74,20 @@ export function TotalsPlate({ totals }: { totals: Totals }): ReactElement {
         amount={totals.totalTtc}
         testID="total-ttc"
       />
+      {subsidies.map(({ label, amount }) => (
+        <AmountLine key={label} label={label} amount={negate(amount)} />
+      ))}
+      {subsidies.length > 0 && (
+        <AmountLine
+          variant="title"
+          label={totalsText.left}
+          amount={leftToPay(totals, subsidies)}
+          testID="left-to-pay"
+        />
+      )}
+      {deposit && (
+        <AmountLine label={totalsText.deposit} amount={deposit.totalTtc} testID="deposit" />
+      )}
     </Plate>
   );
 }

@@ -6,7 +6,7 @@ import { Badge } from '@/ui/Badge';
 import type { Tone } from '@/ui/tokens';
 
 export const STATUSES: Record<
-  QuoteStatus | InvoiceStatus | 'expired' | 'overdue',
+  QuoteStatus | InvoiceStatus | 'expired' | 'overdue' | 'withdrawn',
   { label: Message; tone: Tone }
 > = {
   draft: { label: { en: 'Draft', fr: 'Brouillon' }, tone: 'neutral' },
@@ -14,6 +14,7 @@ export const STATUSES: Record<
   signed: { label: { en: 'Signed', fr: 'Signé' }, tone: 'good' },
   refused: { label: { en: 'Refused', fr: 'Refusé' }, tone: 'bad' },
   expired: { label: { en: 'Expired', fr: 'Expiré' }, tone: 'warn' },
+  withdrawn: { label: { en: 'Withdrawn', fr: 'Rétracté' }, tone: 'bad' },
   issued: { label: { en: 'Issued', fr: 'À encaisser' }, tone: 'info' },
   overdue: { label: { en: 'Overdue', fr: 'En retard' }, tone: 'warn' },
   paid: { label: { en: 'Paid', fr: 'Payée' }, tone: 'good' },

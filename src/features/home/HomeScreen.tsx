@@ -17,6 +17,7 @@ import { Row } from '@/ui/Row';
 import { Screen } from '@/ui/Screen';
 import { useIsWide } from '@/ui/theme';
 import { useQuery } from '@/ui/useQuery';
+import { ToChase } from './ToChase';
 
 const text = {
   quotes: { en: 'Quotes', fr: 'Devis' },
@@ -70,6 +71,7 @@ function Dashboard({ company, licence, quoteCounts, projects }: Home): ReactElem
           }))}
         />
       </Plate>
+      <ToChase />
       <Plate title={text.recent} flush>
         {projects.length === 0 ? (
           <NoProjects />

@@ -3,24 +3,27 @@ import Eye from 'lucide-react-native/icons/eye';
 import FileMinus from 'lucide-react-native/icons/file-minus';
 import FileText from 'lucide-react-native/icons/file-text';
 import HardHat from 'lucide-react-native/icons/hard-hat';
+import Pencil from 'lucide-react-native/icons/pencil';
 import Send from 'lucide-react-native/icons/send';
 import Share from 'lucide-react-native/icons/share-2';
 import { useState, type ReactElement } from 'react';
 import { documentTitle, KIND_NAMES } from '@/domain/frozenDocument';
 import { cents } from '@/domain/money';
 import { LineList } from '@/features/documents/LineList';
-import { QuoteInvoices } from '@/features/documents/QuoteInvoices';
+import { QuoteFollowUp } from '@/features/documents/QuoteFollowUp';
 import { StatusBadge } from '@/features/documents/status';
 import { AmountLine, TotalsPlate } from '@/features/documents/TotalsPlate';
 import { pdfText } from '@/features/pdf/PdfScreen';
 import { formatDate } from '@/i18n/format';
+import { creditInvoice } from '@/services/invoices/creditNotes';
+import { correctInvoice } from '@/services/invoices/invoiceDrafts';
 import {
-  creditInvoice,
   getInvoice,
   getInvoicePdf,
   isCreditable,
   type Invoice,
 } from '@/services/invoices/invoices';
+import { sharePdf } from '@/services/pdf';
 import { getQuotePdf } from '@/services/quotes/quoteCopies';
 import { Button } from '@/ui/Button';
 import { Cells } from '@/ui/Cells';
@@ -34,6 +37,7 @@ import { Screen } from '@/ui/Screen';
 import { useServices } from '@/ui/services';
 import { useActionMenu } from '@/ui/useActionMenu';
 import { useQuery } from '@/ui/useQuery';
+import { CreditSheet } from './CreditSheet';
 import { PaymentSheet, PaymentsPlate } from './Payments';
 import { text } from './text';
 
@@ -42,6 +46,7 @@ function InvoiceView({ invoice }: { invoice: Invoice }): ReactElement {
   const { ask } = useOverlays();
   const { signed } = useLocalSearchParams<{ signed?: string }>();
   const [paying, setPaying] = useState(false);
+  const [crediting, setCrediting] = useState(false);
   const { id, document, status, due, quoteId, projectId } = invoice;
 
   async function credit(): Promise<void> {
@@ -57,6 +62,18 @@ function InvoiceView({ invoice }: { invoice: Invoice }): ReactElement {
     router.push(`/invoices/${await creditInvoice(ctx, id)}`);
   }
 
+  async function correct(): Promise<void> {
+    if (
+      await ask({
+        title: text.correct,
+        body: text.correctBody,
+        confirm: text.correct,
+        destructive: true,
+      })
+    )
+      router.push(`/invoice-drafts/${await correctInvoice(ctx, id)}`);
+  }
+
   const { action, menu } = useActionMenu([
     quoteId !== null && {
       label: text.openQuote,
@@ -67,6 +84,12 @@ function InvoiceView({ invoice }: { invoice: Invoice }): ReactElement {
       label: text.openProject,
       icon: HardHat,
       onPress: () => router.push(`/projects/${projectId}`),
+    },
+    isCreditable(invoice) && { label: text.correct, icon: Pencil, onPress: correct },
+    isCreditable(invoice) && {
+      label: text.partial,
+      icon: FileMinus,
+      onPress: () => setCrediting(true),
     },
     isCreditable(invoice) && { label: text.credit, icon: FileMinus, danger: true, onPress: credit },
   ]);
@@ -101,7 +124,7 @@ function InvoiceView({ invoice }: { invoice: Invoice }): ReactElement {
               label={pdfText.share}
               icon={Share}
               variant={due === 0 ? 'primary' : 'secondary'}
-              onPress={async () => ctx.outbox.share([await getInvoicePdf(ctx, id)])}
+              onPress={async () => sharePdf(ctx, await getInvoicePdf(ctx, id))}
             />
             {due !== 0 && (
               <Button
@@ -124,7 +147,7 @@ function InvoiceView({ invoice }: { invoice: Invoice }): ReactElement {
                 <Button
                   label={text.sendCopy}
                   icon={Send}
-                  onPress={async () => ctx.outbox.share([await getQuotePdf(ctx, quoteId)])}
+                  onPress={async () => sharePdf(ctx, await getQuotePdf(ctx, quoteId))}
                 />
               </Notice>
             )}
@@ -133,12 +156,13 @@ function InvoiceView({ invoice }: { invoice: Invoice }): ReactElement {
               <Cells cells={dates} />
             </Plate>
             <PaymentsPlate invoiceId={id} />
-            {quoteId && <QuoteInvoices quoteId={quoteId} except={id} />}
+            {quoteId && <QuoteFollowUp quoteId={quoteId} except={id} />}
           </>
         }
-        footer={<TotalsPlate totals={document.totals} />}
+        footer={<TotalsPlate {...document} />}
       />
       {menu}
+      {crediting && <CreditSheet invoiceId={id} onClose={() => setCrediting(false)} />}
       {paying && <PaymentSheet invoice={invoice} onClose={() => setPaying(false)} />}
     </Screen>
   );

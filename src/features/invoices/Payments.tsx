@@ -1,12 +1,13 @@
 import Undo from 'lucide-react-native/icons/undo-2';
 import type { ReactElement } from 'react';
 import { cents } from '@/domain/money';
-import { PAYMENT_MEANS, paymentSchema } from '@/domain/payment';
+import { MEANS_NAMES, PAYMENT_MEANS, paymentSchema, type Payment } from '@/domain/payment';
 import { formatDate, formatMoneyForField } from '@/i18n/format';
 import { dotted } from '@/i18n/message';
 import { money } from '@/i18n/money';
 import { today } from '@/services/context';
 import type { Invoice } from '@/services/invoices/invoices';
+import { getReceipt } from '@/services/payments/accounts';
 import {
   entryName,
   isReversible,
@@ -26,10 +27,14 @@ import { Row } from '@/ui/Row';
 import { useServices } from '@/ui/services';
 import { Sheet } from '@/ui/Sheet';
 import { useQuery } from '@/ui/useQuery';
-import { meansText, text } from './text';
+import { text } from './text';
 
 export function PaymentSheet({
-  invoice: { id, due },
+  invoice: {
+    id,
+    due,
+    document: { payableFrom },
+  },
   onClose,
 }: {
   invoice: Invoice;
@@ -37,6 +42,22 @@ export function PaymentSheet({
 }): ReactElement {
   const ctx = useServices();
   const language = useLanguage();
+  const { ask } = useOverlays();
+  async function record(payment: Payment): Promise<void> {
+    const early = due > 0 && payableFrom !== null && payment.date < payableFrom;
+    if (
+      early &&
+      !(await ask({
+        title: text.early,
+        body: text.earlyBody(formatDate(payableFrom)),
+        confirm: text.anyway,
+        destructive: true,
+      }))
+    )
+      return;
+    await settle(ctx, id, payment);
+    onClose();
+  }
   return (
     <Form
       schema={paymentSchema}
@@ -45,7 +66,7 @@ export function PaymentSheet({
         means: 'transfer',
         amount: formatMoneyForField(cents(Math.abs(due)), language),
       }}
-      onSubmit={(payment) => settle(ctx, id, payment).then(onClose)}
+      onSubmit={record}
     >
       <Sheet
         title={due < 0 ? text.refund : text.markPaid}
@@ -59,7 +80,7 @@ export function PaymentSheet({
         <ChoiceField
           name="means"
           label={text.means}
-          options={PAYMENT_MEANS.map((value) => ({ value, label: meansText[value] }))}
+          options={PAYMENT_MEANS.map((value) => ({ value, label: MEANS_NAMES[value] }))}
         />
       </Sheet>
     </Form>
@@ -88,7 +109,16 @@ export function PaymentsPlate({ invoiceId }: { invoiceId: string }): ReactElemen
         <Row
           key={entry.rank}
           title={entryName(entry)}
-          subtitle={dotted(formatDate(entry.date), meansText[entry.means])}
+          subtitle={dotted(
+            formatDate(entry.date),
+            MEANS_NAMES[entry.means],
+            isReversible(entry, entries) && text.receipt,
+          )}
+          onPress={
+            isReversible(entry, entries)
+              ? async () => ctx.outbox.share([await getReceipt(ctx, entry)])
+              : undefined
+          }
           value={money(entry.amount)}
           action={
             isReversible(entry, entries)

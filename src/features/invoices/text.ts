@@ -1,3 +1,4 @@
+import { formatPercent } from '@/i18n/format';
 import type { Message } from '@/i18n/message';
 
 export const text = {
@@ -17,18 +18,39 @@ export const text = {
   },
   credit: { en: 'Create a credit note', fr: 'Créer un avoir' },
   creditBody: (number: string): Message => ({
-    en: `It cancels all of invoice ${number}, and cannot be undone.`,
-    fr: `Il annule toute la facture ${number}, sans retour possible.`,
+    en: `It cancels what is left of invoice ${number}, and cannot be undone.`,
+    fr: `Il annule ce qui reste de la facture ${number}, sans retour possible.`,
   }),
+  partial: { en: 'Credit a part', fr: 'Avoir partiel' },
+  issueCredit: { en: 'Issue the credit note', fr: 'Émettre l’avoir' },
+  reason: { en: 'Reason', fr: 'Motif' },
+  creditAt: (rate: string): Message => ({
+    en: `Amount before tax at ${formatPercent(rate, 'en')}`,
+    fr: `Montant HT à ${formatPercent(rate, 'fr')}`,
+  }),
+  atMost: (amount: string): Message => ({ en: `At most ${amount}`, fr: `Au plus ${amount}` }),
+  correct: { en: 'Correct', fr: 'Corriger' },
+  correctBody: {
+    en: 'A credit note cancels this invoice, then you edit its replacement. Payments are carried over.',
+    fr: 'Un avoir annule cette facture, puis vous modifiez celle qui la remplace. Les paiements sont reportés.',
+  },
+  draft: { en: 'Invoice to issue', fr: 'Facture à émettre' },
+  replacement: { en: 'Replacement invoice', fr: 'Facture rectifiée' },
+  completion: { en: 'End of work', fr: 'Fin des travaux' },
+  issue: { en: 'Issue the invoice', fr: 'Émettre la facture' },
+  issueBody: {
+    en: 'It takes the next number, and can no longer be changed.',
+    fr: 'Elle prend le prochain numéro et ne sera plus modifiable.',
+  },
+  receipt: { en: 'Receipt', fr: 'Reçu' },
+  early: { en: 'No payment for seven days', fr: 'Pas de paiement pendant sept jours' },
+  earlyBody: (from: string): Message => ({
+    en: `After a signature at home, article L221-10 of the Consumer Code bars taking any payment before ${from}.`,
+    fr: `Après une signature à domicile, l’article L221-10 du Code de la consommation interdit de recevoir un paiement avant le ${from}.`,
+  }),
+  anyway: { en: 'Record it anyway', fr: 'Enregistrer quand même' },
   openQuote: { en: 'Open the quote', fr: 'Ouvrir le devis' },
   openProject: { en: 'Open the project', fr: 'Ouvrir le chantier' },
   signed: { en: 'Quote signed, invoice issued', fr: 'Devis signé, facture émise' },
   sendCopy: { en: 'Send the signed quote', fr: 'Envoyer le devis signé' },
-};
-
-export const meansText = {
-  transfer: { en: 'Transfer', fr: 'Virement' },
-  cheque: { en: 'Cheque', fr: 'Chèque' },
-  card: { en: 'Card', fr: 'Carte' },
-  cash: { en: 'Cash', fr: 'Espèces' },
 };

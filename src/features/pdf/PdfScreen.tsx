@@ -2,7 +2,7 @@ import Printer from 'lucide-react-native/icons/printer';
 import Share from 'lucide-react-native/icons/share-2';
 import type { ReactElement } from 'react';
 import { Platform } from 'react-native';
-import type { OutgoingFile } from '@/services/ports';
+import { sharePdf, type DocumentFile } from '@/services/pdf';
 import { Button } from '@/ui/Button';
 import { Inline } from '@/ui/layout';
 import { Loaded } from '@/ui/Loaded';
@@ -22,13 +22,13 @@ export const pdfText = {
 };
 
 interface Props {
-  query: Query<OutgoingFile>;
+  query: Query<DocumentFile>;
   /** Takes the place of plain sharing. */
   onShare?: Action;
 }
 
 export function PdfScreen({ query, onShare }: Props): ReactElement {
-  const { outbox } = useServices();
+  const ctx = useServices();
   const file = query.data;
   return (
     <Screen
@@ -38,13 +38,18 @@ export function PdfScreen({ query, onShare }: Props): ReactElement {
       footer={
         file && (
           <Inline>
-            <Button fill label={pdfText.print} icon={Printer} onPress={() => outbox.print(file)} />
+            <Button
+              fill
+              label={pdfText.print}
+              icon={Printer}
+              onPress={() => ctx.outbox.print(file)}
+            />
             <Button
               fill
               label={pdfText.share}
               icon={Share}
               variant="primary"
-              onPress={onShare ?? (() => outbox.share([file]))}
+              onPress={onShare ?? (() => sharePdf(ctx, file))}
             />
           </Inline>
         )

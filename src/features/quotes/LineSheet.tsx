@@ -41,14 +41,30 @@ function LineTotal(): ReactElement {
   );
 }
 
-interface Props {
-  line: PricedLine;
-  rates: readonly VatRate[];
+export interface LineEdit<Line> {
+  line: Line;
   /** Set for a line that is not in the quote yet. One that is there changes as it is typed. */
   newLineKey?: string;
-  onChange: (line: PricedLine) => void;
+  onChange: (line: Line) => void;
   onRemove: () => void;
   onClose: () => void;
+}
+
+export function LineActions({
+  isNew,
+  onRemove,
+}: {
+  isNew: boolean;
+  onRemove: () => void;
+}): ReactElement {
+  return (
+    <Inline>
+      {!isNew && (
+        <Button fill label={common.delete} icon={Trash} variant="danger" onPress={onRemove} />
+      )}
+      <SubmitButton fill label={isNew ? common.add : common.done} />
+    </Inline>
+  );
 }
 
 export function LineSheet({
@@ -58,7 +74,7 @@ export function LineSheet({
   onChange,
   onRemove,
   onClose,
-}: Props): ReactElement {
+}: LineEdit<PricedLine> & { rates: readonly VatRate[] }): ReactElement {
   const language = useLanguage();
   function change(typed: z.output<typeof lineSchema>): void {
     onChange({ ...line, ...typed, indicative: line.indicative && typed.unitHt === line.unitHt });
@@ -87,18 +103,7 @@ export function LineSheet({
         footer={
           <>
             <LineTotal />
-            <Inline>
-              {!newLineKey && (
-                <Button
-                  fill
-                  label={common.delete}
-                  icon={Trash}
-                  variant="danger"
-                  onPress={onRemove}
-                />
-              )}
-              <SubmitButton fill label={newLineKey ? common.add : common.done} />
-            </Inline>
+            <LineActions isNew={Boolean(newLineKey)} onRemove={onRemove} />
           </>
         }
       >

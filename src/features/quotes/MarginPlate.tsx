@@ -2,6 +2,7 @@ import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import { useState, type ReactElement } from 'react';
 import { marginOf } from '@/domain/library';
+import type { Cents } from '@/domain/money';
 import type { PricedLine } from '@/domain/quoteLine';
 import { formatNumber } from '@/i18n/format';
 import { dotted, inEachLanguage, type Message } from '@/i18n/message';
@@ -18,9 +19,15 @@ const text = {
 };
 
 /** Closed until it is tapped: the customer is often looking at this screen. */
-export function MarginPlate({ lines }: { lines: readonly PricedLine[] }): ReactElement {
+export function MarginPlate({
+  lines,
+  discountHt,
+}: {
+  lines: readonly PricedLine[];
+  discountHt: Cents;
+}): ReactElement {
   const [shown, setShown] = useState(false);
-  const margin = shown ? marginOf(lines) : null;
+  const margin = shown ? marginOf(lines, discountHt) : null;
   const share =
     margin &&
     margin.soldHt > 0 &&

@@ -1,6 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { PdfScreen } from '@/features/pdf/PdfScreen';
+import { sharePdf } from '@/services/pdf';
 import { getQuotePdf } from '@/services/quotes/quoteCopies';
 import { getQuoteFile } from '@/services/quotes/quoteFile';
 import { markSent } from '@/services/quotes/quoteMoves';
@@ -16,8 +17,8 @@ export function QuotePdfScreen(): ReactElement {
   // Sharing a quote that can still change is sending it.
   async function share(): Promise<void> {
     if (copy || !(await getQuoteFile(ctx, id)).editable)
-      await ctx.outbox.share([await getQuotePdf(ctx, id, copy)]);
-    else if (await confirmPrices()) await ctx.outbox.share([await markSent(ctx, id)]);
+      await sharePdf(ctx, await getQuotePdf(ctx, id, copy));
+    else if (await confirmPrices()) await sharePdf(ctx, await markSent(ctx, id));
   }
   return <PdfScreen query={query} onShare={share} />;
 }

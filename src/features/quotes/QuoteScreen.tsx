@@ -4,13 +4,15 @@ import Share from 'lucide-react-native/icons/share-2';
 import type { ReactElement } from 'react';
 import { documentTitle } from '@/domain/frozenDocument';
 import { isOpen, quoteTotals } from '@/domain/quote';
+import { depositTotals } from '@/domain/totals';
 import { LineList } from '@/features/documents/LineList';
-import { QuoteInvoices } from '@/features/documents/QuoteInvoices';
+import { QuoteFollowUp } from '@/features/documents/QuoteFollowUp';
 import { TotalsPlate } from '@/features/documents/TotalsPlate';
 import { pdfText } from '@/features/pdf/PdfScreen';
 import { common } from '@/i18n/common';
 import { formatInstant } from '@/i18n/format';
 import { requireLicence } from '@/services/licence/licence';
+import { sharePdf } from '@/services/pdf';
 import { getQuotePdf } from '@/services/quotes/quoteCopies';
 import { getQuoteFile, type QuoteFile } from '@/services/quotes/quoteFile';
 import { Button } from '@/ui/Button';
@@ -26,11 +28,12 @@ import { text } from './text';
 import { useQuoteActions } from './useQuoteActions';
 
 /** A quote that is signed or refused, or that the ended trial keeps from being edited. */
-function LockedQuote({ quote, customerName }: QuoteFile): ReactElement {
+function LockedQuote({ quote, customer }: QuoteFile): ReactElement {
   const ctx = useServices();
   const { preview, duplicate, menuItems } = useQuoteActions(quote);
   const { action, menu } = useActionMenu(menuItems);
   const { id, status, content, signerName, signedAt } = quote;
+  const totals = quoteTotals(content);
   const next = isOpen(status)
     ? { label: common.edit, icon: Lock, onPress: () => requireLicence(ctx, { need: 'documents' }) }
     : status === 'refused'
@@ -38,12 +41,12 @@ function LockedQuote({ quote, customerName }: QuoteFile): ReactElement {
       : {
           label: pdfText.share,
           icon: Share,
-          onPress: async () => ctx.outbox.share([await getQuotePdf(ctx, id)]),
+          onPress: async () => sharePdf(ctx, await getQuotePdf(ctx, id)),
         };
   return (
     <Screen
       title={documentTitle({ kind: 'quote', number: quote.number })}
-      subtitle={customerName}
+      subtitle={customer.name}
       scroll={false}
       actions={[preview, action]}
       footer={<Button variant="primary" {...next} />}
@@ -56,12 +59,17 @@ function LockedQuote({ quote, customerName }: QuoteFile): ReactElement {
               <Notice tone="good" text={text.signedBy(signerName, formatInstant(signedAt))} />
             )}
             <QuoteSummary quote={quote} />
-            <QuoteInvoices quoteId={id} />
+            {quote.withdrawnAt && <Notice tone="warn" text={text.withdrawn} />}
+            {status === 'signed' && <QuoteFollowUp quoteId={id} />}
           </>
         }
         footer={
           <>
-            <TotalsPlate totals={quoteTotals(content)} />
+            <TotalsPlate
+              {...content}
+              totals={totals}
+              deposit={content.deposit && depositTotals(totals, content.deposit)}
+            />
             <SentCopies quoteId={id} />
           </>
         }

@@ -12,9 +12,11 @@ import { text } from './text';
 
 export function TermsSheet({
   draft,
+  isQuote,
   onClose,
 }: {
   draft: QuoteDraft;
+  isQuote: boolean;
   onClose: () => void;
 }): ReactElement {
   const { subject, issueDate, validUntil, completionDate } = draft.content;
@@ -32,10 +34,12 @@ export function TermsSheet({
     >
       <Sheet title={text.terms} onClose={onClose} footer={<SubmitButton label={common.done} />}>
         <TextField name="subject" label={text.subject} />
-        <Inline>
-          <DateField fill name="issueDate" label={text.date} />
-          <DateField fill name="validUntil" label={text.validUntil} />
-        </Inline>
+        {isQuote && (
+          <Inline>
+            <DateField fill name="issueDate" label={text.date} />
+            <DateField fill name="validUntil" label={text.validUntil} />
+          </Inline>
+        )}
         <DateField name="completionDate" label={text.completion} hint={text.completionHint} />
       </Sheet>
     </Form>

@@ -28,6 +28,17 @@ export const text = {
   catalogue: { en: 'Catalogue', fr: 'Catalogue' },
   labour: { en: 'Labour', fr: 'Main-d’œuvre' },
   free: { en: 'Free line', fr: 'Ligne libre' },
+  section: { en: 'Section', fr: 'Section' },
+  text: { en: 'Remark', fr: 'Remarque' },
+  withdraw: { en: 'Record a withdrawal', fr: 'Enregistrer une rétractation' },
+  withdrawBody: {
+    en: 'Its invoices will be credited. Refund what was paid within 14 days.',
+    fr: 'Ses factures seront annulées par avoir. Remboursez les sommes reçues sous 14 jours.',
+  },
+  withdrawn: {
+    en: 'The customer withdrew. Each invoice below shows what is to be refunded.',
+    fr: 'Le client s’est rétracté. Chaque facture ci-dessous indique ce qui est à rembourser.',
+  },
   removed: { en: 'Line removed', fr: 'Ligne supprimée' },
   reorder: { en: 'Reorder the lines', fr: 'Réordonner les lignes' },
   up: { en: 'Move up', fr: 'Monter' },

@@ -8,6 +8,8 @@ import Trash from 'lucide-react-native/icons/trash';
 import type { Quote } from '@/domain/quote';
 import { pdfText } from '@/features/pdf/PdfScreen';
 import { common } from '@/i18n/common';
+import { recordWithdrawal } from '@/services/invoices/quoteInvoicing';
+import { sharePdf } from '@/services/pdf';
 import { deleteDraft, duplicateQuote, markSent, refuseQuote } from '@/services/quotes/quoteMoves';
 import type { IconAction } from '@/ui/Button';
 import { useOverlays } from '@/ui/overlays';
@@ -28,7 +30,7 @@ interface QuoteActions {
 
 /** Every status move. Each waits for `flush`, so that it acts on what the screen shows. */
 export function useQuoteActions(
-  { id, status, projectId }: Quote,
+  { id, status, projectId, content, withdrawnAt }: Quote,
   flush?: () => Promise<void>,
 ): QuoteActions {
   const ctx = useServices();
@@ -53,6 +55,17 @@ export function useQuoteActions(
     )
       await refuseQuote(ctx, id);
   });
+  async function withdraw(): Promise<void> {
+    if (
+      await ask({
+        title: text.withdraw,
+        body: text.withdrawBody,
+        confirm: text.withdraw,
+        destructive: true,
+      })
+    )
+      await recordWithdrawal(ctx, id);
+  }
   const remove = saved(async () => {
     if (
       !(await ask({
@@ -72,7 +85,7 @@ export function useQuoteActions(
       icon: Eye,
       onPress: saved(() => router.push(`/quotes/${id}/pdf`)),
     },
-    send: confirmed(async () => ctx.outbox.share([await markSent(ctx, id)])),
+    send: confirmed(async () => sharePdf(ctx, await markSent(ctx, id))),
     sign: confirmed(() => router.push(`/quotes/${id}/sign`)),
     duplicate,
     menuItems: [
@@ -87,6 +100,9 @@ export function useQuoteActions(
         icon: HardHat,
         onPress: saved(() => router.push(`/projects/${projectId}`)),
       },
+      status === 'signed' &&
+        content.place === 'home' &&
+        !withdrawnAt && { label: text.withdraw, icon: Ban, danger: true, onPress: withdraw },
       status === 'sent' && { label: text.refuse, icon: Ban, danger: true, onPress: refuse },
       status === 'draft' && { label: common.delete, icon: Trash, danger: true, onPress: remove },
     ],

@@ -1,10 +1,14 @@
 import { router } from 'expo-router';
 import Building from 'lucide-react-native/icons/building';
+import Calculator from 'lucide-react-native/icons/calculator';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import Package from 'lucide-react-native/icons/package';
+import Scale from 'lucide-react-native/icons/scale';
 import type { ReactElement } from 'react';
+import { accountsTitle } from '@/features/accounts/AccountsScreen';
 import { profileTitle } from '@/features/company/CompanyScreen';
+import { legalTitle } from '@/features/company/LegalScreen';
 import { libraryText } from '@/features/library/text';
 import { describeLicence, licenceTitle } from '@/features/licence/text';
 import { getCompany } from '@/services/company/company';
@@ -46,6 +50,8 @@ export function SettingsScreen(): ReactElement {
           subtitle={company?.name}
           onPress={() => router.push('/company')}
         />
+        <Row icon={Scale} title={legalTitle} onPress={() => router.push('/legal')} />
+        <Row icon={Calculator} title={accountsTitle} onPress={() => router.push('/accounts')} />
         <Row
           icon={FileSpreadsheet}
           title={libraryText.myPrices}

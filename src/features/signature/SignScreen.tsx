@@ -1,126 +1,111 @@
 import { router } from 'expo-router';
-import Eraser from 'lucide-react-native/icons/eraser';
+import { useField } from 'formik';
 import FileText from 'lucide-react-native/icons/file-text';
-import { useEffect, useState, type ReactElement } from 'react';
-import { addressOnOneLine } from '@/domain/address';
+import { useState, type ReactElement } from 'react';
+import { z } from 'zod';
 import { documentTitle } from '@/domain/frozenDocument';
-import { signerSchema } from '@/domain/signature';
+import { consentsFor } from '@/domain/legal/consents';
+import { signerSchema, type Drawing } from '@/domain/signature';
 import { LineList } from '@/features/documents/LineList';
 import { AmountLine, TotalsPlate, totalsText } from '@/features/documents/TotalsPlate';
-import { pdfText } from '@/features/pdf/PdfScreen';
-import { preloadPdf } from '@/services/pdf';
 import { prepareOffer, signQuote, type Offer } from '@/services/signing/signQuote';
 import { Button } from '@/ui/Button';
-import { BLANK_DRAWING, DrawingPad } from '@/ui/DrawingPad';
+import { BLANK_DRAWING } from '@/ui/DrawingPad';
+import { CheckListField } from '@/ui/form/choiceFields';
 import { Form } from '@/ui/form/Form';
 import { SubmitButton } from '@/ui/form/SubmitButton';
 import { TextField } from '@/ui/form/TextField';
-import { Column, Inline } from '@/ui/layout';
 import { Loaded } from '@/ui/Loaded';
-import { useOverlays } from '@/ui/overlays';
+import { PdfView } from '@/ui/PdfView';
 import { Plate } from '@/ui/Plate';
 import { Screen } from '@/ui/Screen';
 import { useServices } from '@/ui/services';
+import { Sheet } from '@/ui/Sheet';
 import { Text } from '@/ui/Text';
 import { useQueryOnce } from '@/ui/useQuery';
 import { useRouteId } from '@/ui/useRouteId';
+import { SignaturePad } from './SignaturePad';
 
-const PAD_HEIGHT = 150;
+const schema = signerSchema.extend({ drawing: z.custom<Drawing>(), consents: z.array(z.string()) });
 
 const text = {
   name: { en: 'Signer’s name', fr: 'Nom du signataire' },
-  pad: { en: 'Signature', fr: 'Signature' },
   agreement: {
     en: 'To accept this quote, sign with a finger:',
     fr: 'Bon pour accord, signez avec le doigt :',
   },
-  clear: { en: 'Clear', fr: 'Effacer' },
   confirm: { en: 'Confirm', fr: 'Confirmer' },
-  terms: { en: 'Terms', fr: 'Conditions' },
+  read: { en: 'Read the whole quote', fr: 'Lire le devis en entier' },
 };
 
-function SignatureFooter({ offer }: { offer: Offer }): ReactElement {
-  const ctx = useServices();
-  const [drawing, setDrawing] = useState(BLANK_DRAWING);
-  const { buyer, totals } = offer.document;
-  const blank = drawing.paths.length === 0;
+function Pad(): ReactElement {
+  const [{ value }, , { setValue }] = useField<Drawing>('drawing');
   return (
-    <Form
-      schema={signerSchema}
-      initialValues={{ name: buyer.type === 'person' ? buyer.name : '' }}
-      onSubmit={async ({ name }) =>
-        router.replace(`/invoices/${await signQuote(ctx, offer, { name, drawing })}?signed=1`)
-      }
-    >
-      <AmountLine variant="title" label={totalsText.ttc} amount={totals.totalTtc} />
-      <TextField name="name" label={text.name} autoCapitalize="words" />
-      <Text variant="label" colour="muted">
-        {text.agreement}
-      </Text>
-      <DrawingPad label={text.pad} height={PAD_HEIGHT} value={drawing} onChange={setDrawing} />
-      <Inline>
-        <Button
-          label={text.clear}
-          icon={Eraser}
-          disabled={blank}
-          onPress={() => setDrawing(BLANK_DRAWING)}
-        />
-        <SubmitButton fill label={text.confirm} disabled={blank} />
-      </Inline>
-    </Form>
+    <SignaturePad value={value} onChange={(drawing) => void setValue(drawing)}>
+      <SubmitButton fill label={text.confirm} disabled={value.paths.length === 0} />
+    </SignaturePad>
   );
 }
 
 function Signing({ offer }: { offer: Offer }): ReactElement {
-  const { document, quoteId } = offer;
+  const ctx = useServices();
+  const [reading, setReading] = useState(false);
+  const { document, pdf } = offer;
+  const { buyer, seller, lines, totals } = document;
+  const consents = consentsFor(document).map(({ key, text: words, required }) => ({
+    value: key,
+    label: required ? words : `${words} (Facultatif)`,
+  }));
   return (
-    <Screen
-      title={documentTitle(document)}
-      subtitle={document.seller.name}
-      scroll={false}
-      actions={[
-        {
-          label: pdfText.preview,
-          icon: FileText,
-          onPress: () => router.push(`/quotes/${quoteId}/pdf`),
-        },
-      ]}
-      footer={<SignatureFooter offer={offer} />}
+    <Form
+      schema={schema}
+      initialValues={{
+        name: buyer.type === 'person' ? buyer.name : '',
+        drawing: BLANK_DRAWING,
+        consents: [],
+      }}
+      onSubmit={async (signer) =>
+        router.replace(`/invoices/${await signQuote(ctx, offer, signer)}?signed=1`)
+      }
     >
-      <LineList
-        lines={document.lines}
-        header={
-          <Column gap="none">
-            <Text variant="title">{document.subject}</Text>
-            {document.siteAddress && (
-              <Text variant="small" colour="muted">
-                {addressOnOneLine(document.siteAddress)}
-              </Text>
-            )}
-          </Column>
-        }
+      <Screen
+        title={documentTitle(document)}
+        subtitle={seller.name}
+        scroll={false}
         footer={
           <>
-            <TotalsPlate totals={document.totals} />
-            <Plate title={text.terms}>
-              {document.mentions.map((mention) => (
-                <Column key={mention.key} gap="none">
-                  <Text variant="label">{mention.title}</Text>
-                  <Text variant="small">{mention.text}</Text>
-                </Column>
-              ))}
-            </Plate>
+            <AmountLine variant="title" label={totalsText.ttc} amount={totals.totalTtc} />
+            <Text variant="label" colour="muted">
+              {text.agreement}
+            </Text>
+            <Pad />
           </>
         }
-      />
-    </Screen>
+      >
+        <LineList
+          lines={lines}
+          header={
+            <>
+              <Button label={text.read} icon={FileText} onPress={() => setReading(true)} />
+              <Plate title={document.subject}>
+                <TextField name="name" label={text.name} autoCapitalize="words" />
+                <CheckListField name="consents" options={consents} />
+              </Plate>
+            </>
+          }
+          footer={<TotalsPlate {...document} />}
+        />
+        {reading && (
+          <Sheet title={documentTitle(document)} scroll={false} onClose={() => setReading(false)}>
+            <PdfView bytes={pdf} />
+          </Sheet>
+        )}
+      </Screen>
+    </Form>
   );
 }
 
 export function SignScreen(): ReactElement {
-  const ctx = useServices();
-  const { fail } = useOverlays();
-  useEffect(() => void preloadPdf(ctx).catch(fail), [ctx, fail]);
   return (
     <Loaded query={useQueryOnce(prepareOffer, useRouteId())}>
       {(offer) => <Signing offer={offer} />}

@@ -1,4 +1,4 @@
-import type { IsoDate } from '@/domain/dates';
+import type { IsoDate, IsoInstant } from '@/domain/dates';
 import type { InvoiceKind } from '@/domain/frozenDocument';
 import type { Cents } from '@/domain/money';
 import { isExpired, type QuoteStatus } from '@/domain/quote';
@@ -18,6 +18,7 @@ export interface QuoteSummary extends Summary {
   kind: 'quote';
   status: QuoteStatus;
   expired: boolean;
+  withdrawnAt: IsoInstant | null;
 }
 
 export interface InvoiceSummary extends Summary {
@@ -40,7 +41,13 @@ const SEARCHED = ['number', 'customers.searchText'];
 /** Newest first. */
 export async function listQuotes(
   ctx: Context,
-  { status, projectId, search = '', limit = -1 }: Filter<QuoteStatus>,
+  {
+    status,
+    projectId,
+    sentBefore,
+    search = '',
+    limit = -1,
+  }: Filter<QuoteStatus> & { sentBefore?: IsoDate },
 ): Promise<QuoteSummary[]> {
   let query = ctx.db
     .selectFrom('quotes')
@@ -52,10 +59,12 @@ export async function listQuotes(
       'quotes.status',
       'issueDate',
       'validUntil',
+      'withdrawnAt',
       'totalTtc',
       'name as customerName',
     ])
     .where(matchesSearch(SEARCHED, search));
+  if (sentBefore) query = query.where('sentAt', '<', sentBefore);
   if (status) query = query.where('quotes.status', '=', status);
   if (projectId) query = query.where('projectId', '=', projectId);
   const rows = await query.orderBy('number', 'desc').limit(limit).execute();
@@ -74,9 +83,10 @@ export async function listInvoices(
     status,
     projectId,
     quoteId,
+    dueBefore,
     search = '',
     limit = -1,
-  }: Filter<InvoiceStatus> & { quoteId?: string },
+  }: Filter<InvoiceStatus> & { quoteId?: string; dueBefore?: IsoDate },
 ): Promise<InvoiceSummary[]> {
   let query = ctx.db
     .selectFrom('invoices')
@@ -94,6 +104,7 @@ export async function listInvoices(
     .where(matchesSearch(SEARCHED, search));
   if (status) query = query.where(invoiceStatus, '=', status);
   if (projectId) query = query.where('projectId', '=', projectId);
+  if (dueBefore) query = query.where('dueDate', '<', dueBefore);
   if (quoteId) query = query.where('quoteId', '=', quoteId);
   const rows = await query.orderBy('number', 'desc').limit(limit).execute();
   const date = today(ctx);

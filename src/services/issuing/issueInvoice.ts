@@ -30,9 +30,14 @@ interface Issue extends Pick<
   draft: (reference: DocumentReference) => FrozenInvoice;
   /** Runs first in the transaction: it rechecks what the draft relied on, and writes what goes with it. */
   alongside: (tx: Context) => Promise<void>;
+  /** Runs last in the transaction, with the new invoice's id. */
+  afterwards?: (tx: Context, id: string) => Promise<void>;
 }
 
-async function issueNow(ctx: Context, { draft, alongside, ...links }: Issue): Promise<string> {
+async function issueNow(
+  ctx: Context,
+  { draft, alongside, afterwards, ...links }: Issue,
+): Promise<string> {
   await requireLicence(ctx, { need: 'documents' });
   const issueDate = today(ctx);
   const last = await ctx.db
@@ -69,6 +74,7 @@ async function issueNow(ctx: Context, { draft, alongside, ...links }: Issue): Pr
       })
       .execute();
     if (links.projectId) await recordEvent(tx, links.projectId, text.issued(document));
+    await afterwards?.(tx, id);
     return id;
   });
 }

@@ -61,7 +61,7 @@ test.each([
 test('a doubtful row is rejected with its number and reason, never guessed', async () => {
   const { rows, rejected } = readPrices(
     ...(await read(
-      file('Ref,Prix\nA,1.250\nB,sur devis\nC,\n,4\nD,12,50\nE,1\ne,2\nF,5\nF,5\nG,-3'),
+      file('Ref,Prix\nA,1.250\nB,sur devis\nC,\n,4\nD,12,50\nE,1\ne,2\nF,5\nF,5\nG,-3\nTotal,9'),
     )),
   );
   expect(rows.map(({ reference }) => reference)).toEqual(['F']);
@@ -73,6 +73,7 @@ test('a doubtful row is rejected with its number and reason, never guessed', asy
     '6 shifted',
     '8 conflict',
     '11 notPrice',
+    '12 total',
   ]);
 });
 

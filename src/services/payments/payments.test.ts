@@ -5,7 +5,8 @@ import { pdfText } from '@tests/support/pdfText';
 import { seedSigned } from '@tests/support/signed';
 import { chainedText } from '@/domain/payment';
 import { listInvoices } from '../documents/documentLists';
-import { creditInvoice, getInvoice, getInvoicePdf } from '../invoices/invoices';
+import { creditInvoice } from '../invoices/creditNotes';
+import { getInvoice, getInvoicePdf } from '../invoices/invoices';
 import { listEntries, reverseEntry, settle } from './payments';
 
 const payment = (amount, date = '2027-01-06') => ({ date, means: 'transfer', amount });

@@ -110,3 +110,14 @@ export function reverseEntry(ctx: Context, invoiceId: string, rank: number): Pro
     });
   });
 }
+
+/** Moves what stands paid on a corrected invoice to its replacement, each entry keeping its date. */
+export async function carryPayments(tx: Context, fromId: string, toId: string): Promise<void> {
+  const entries = await listEntries(tx, fromId);
+  for (const { rank, date, means, amount } of entries.filter((entry) =>
+    isReversible(entry, entries),
+  )) {
+    await append(tx, { invoiceId: fromId, date, means, amount: negate(amount), reverses: rank });
+    await append(tx, { invoiceId: toId, date, means, amount, reverses: null });
+  }
+}

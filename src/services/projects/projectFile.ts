@@ -39,6 +39,7 @@ export async function getProjectTotals(ctx: Context, id: string): Promise<Projec
   const quotes = await ctx.db
     .selectFrom('quotes')
     .select(['status', 'totalTtc'])
+    .where('withdrawnAt', 'is', null)
     .where('projectId', '=', id)
     .execute();
   const invoices = await ctx.db

@@ -10,8 +10,8 @@ const text = {
   reopened: { en: 'Project reopened', fr: 'Chantier rouvert' },
   installed: { en: 'Equipment installed', fr: 'Matériel installé' },
   signed: {
-    en: 'This project has a signed quote, which must be kept. Close the project instead.',
-    fr: 'Ce chantier a un devis signé, qui doit être conservé. Clôturez plutôt le chantier.',
+    en: 'This project has a signed quote or an invoice, which must be kept. Close the project instead.',
+    fr: 'Ce chantier a un devis signé ou une facture, à conserver. Clôturez plutôt le chantier.',
   },
 };
 
@@ -53,7 +53,12 @@ export async function requireProjectDeletable(ctx: Context, id: string): Promise
     .where('projectId', '=', id)
     .where('status', '=', 'signed')
     .executeTakeFirst();
-  if (signed) throw new Refusal(text.signed);
+  const invoice = await ctx.db
+    .selectFrom('invoices')
+    .select('id')
+    .where('projectId', '=', id)
+    .executeTakeFirst();
+  if (signed ?? invoice) throw new Refusal(text.signed);
 }
 
 export function deleteProject(ctx: Context, id: string): Promise<void> {

@@ -3,7 +3,7 @@ import { openDevice } from '@tests/support/device';
 import { customer, seedProject, seedQuote } from '@tests/support/records';
 import { seedSigned } from '@tests/support/signed';
 import { deleteCustomer, listCustomers } from '../customers/customers';
-import { creditInvoice } from '../invoices/invoices';
+import { creditInvoice } from '../invoices/creditNotes';
 import { getStudy, removeRoom, saveRoom } from '../rooms/rooms';
 import { getProjectTotals, listHistory } from './projectFile';
 import { listProjects } from './projectList';

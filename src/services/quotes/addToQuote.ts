@@ -35,7 +35,7 @@ export function addToQuote(
         id: tx.hashing.uuid(),
         sourceId,
         discountPct: '0',
-        vatRate: startingRate(line.kind, content.vatTreatment, company),
+        vatRate: startingRate(line.kind, content, company),
       };
       return before ? { ...before, id: fresh.id, label: line.label, qty: line.qty } : fresh;
     });

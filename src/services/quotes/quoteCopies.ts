@@ -3,31 +3,23 @@ import { frozenQuote } from '@/domain/freeze';
 import type { FrozenQuote } from '@/domain/frozenDocument';
 import type { Quote } from '@/domain/quote';
 import { getBlob, putBlob } from '../blobs';
-import { getCompany } from '../company/company';
 import { now, type Context } from '../context';
-import { getCustomer } from '../customers/customers';
 import { fromJson, toJson } from '../db/columns';
-import { pdfFile, renderPdf } from '../pdf';
-import type { Bytes, OutgoingFile } from '../ports';
-import { getProject } from '../projects/projects';
+import { pdfFile, renderPdf, type DocumentFile } from '../pdf';
+import type { Bytes } from '../ports';
+import { getParties } from '../projects/parties';
 import { getQuote } from './quotes';
 
 export interface QuoteCopy {
   id: string;
-  purpose: 'sent' | 'signed';
+  purpose: 'sent' | 'shown' | 'signed';
   revision: number;
   at: IsoInstant;
 }
 
 /** The quote as it would print now. */
 export async function freezeQuote(ctx: Context, quote: Quote): Promise<FrozenQuote> {
-  const project = await getProject(ctx, quote.projectId);
-  return frozenQuote(
-    quote,
-    project,
-    await getCustomer(ctx, project.customerId),
-    await getCompany(ctx),
-  );
+  return frozenQuote(quote, await getParties(ctx, quote.projectId));
 }
 
 export async function storeCopy(
@@ -66,14 +58,14 @@ export async function getQuotePdf(
   ctx: Context,
   quoteId: string,
   copyId: string | null = null,
-): Promise<OutgoingFile> {
+): Promise<DocumentFile> {
   const copy = await ctx.db
     .selectFrom('quoteCopies')
     .select(['snapshot', 'pdfSha256'])
     .where('quoteId', '=', quoteId)
     .where((row) => (copyId ? row('id', '=', copyId) : row('purpose', '=', 'signed')))
     .executeTakeFirst();
-  if (copy) return pdfFile(fromJson(copy.snapshot), await getBlob(ctx, copy.pdfSha256));
+  if (copy) return pdfFile(ctx, fromJson(copy.snapshot), await getBlob(ctx, copy.pdfSha256));
   const document = await freezeQuote(ctx, await getQuote(ctx, quoteId));
-  return pdfFile(document, await renderPdf(ctx, document));
+  return pdfFile(ctx, document, await renderPdf(ctx, document));
 }

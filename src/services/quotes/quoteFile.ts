@@ -1,25 +1,20 @@
-import type { Company } from '@/domain/company';
+import type { Parties } from '@/domain/freeze';
 import { licenceAllows } from '@/domain/licence';
 import { isOpen, type Quote } from '@/domain/quote';
-import { getCompany } from '../company/company';
 import type { Context } from '../context';
-import { getCustomer } from '../customers/customers';
 import { getLicenceStatus } from '../licence/licence';
-import { getProject } from '../projects/projects';
+import { getParties } from '../projects/parties';
 import { getQuote } from './quotes';
 
-export interface QuoteFile {
+export interface QuoteFile extends Parties {
   quote: Quote;
-  customerName: string;
-  company: Company;
   editable: boolean;
 }
 
 /** What the quote's screen shows. */
 export async function getQuoteFile(ctx: Context, id: string): Promise<QuoteFile> {
   const quote = await getQuote(ctx, id);
-  const customer = await getCustomer(ctx, (await getProject(ctx, quote.projectId)).customerId);
   const editable =
     isOpen(quote.status) && licenceAllows(await getLicenceStatus(ctx), { need: 'documents' });
-  return { quote, customerName: customer.name, company: await getCompany(ctx), editable };
+  return { ...(await getParties(ctx, quote.projectId)), quote, editable };
 }

@@ -5,8 +5,7 @@ import type { Message } from '@/i18n/message';
 import { getCompany } from '../company/company';
 import { now, transact, type Context } from '../context';
 import { toJson } from '../db/columns';
-import { pdfFile, renderPdf } from '../pdf';
-import type { OutgoingFile } from '../ports';
+import { pdfFile, renderPdf, type DocumentFile } from '../pdf';
 import { recordEvent } from '../projects/projects';
 import { freezeQuote, getQuotePdf, storeCopy } from './quoteCopies';
 import { createQuote, getOpenQuote, getQuote } from './quotes';
@@ -41,7 +40,7 @@ export async function requireUnchanged(tx: Context, id: string, saveCount: numbe
 }
 
 /** Marks a quote sent, keeps the copy as sent, and returns it. Sending it again unchanged gives that copy. */
-export async function markSent(ctx: Context, id: string): Promise<OutgoingFile> {
+export async function markSent(ctx: Context, id: string): Promise<DocumentFile> {
   const quote = await getOpenQuote(ctx, id);
   requireIssuable(quote.content);
   const current = await freezeQuote(ctx, quote);
@@ -65,7 +64,7 @@ export async function markSent(ctx: Context, id: string): Promise<OutgoingFile> 
     await storeCopy(tx, id, 'sent', document, pdf);
     await recordEvent(tx, quote.projectId, text.sent(quote.number));
   });
-  return pdfFile(document, pdf);
+  return pdfFile(ctx, document, pdf);
 }
 
 export function refuseQuote(ctx: Context, id: string): Promise<void> {

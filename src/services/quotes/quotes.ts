@@ -12,7 +12,8 @@ import type { Tables } from '../db/schema';
 import { found } from '../found';
 import { requireLicence } from '../licence/licence';
 import { takeNumber } from '../numbering';
-import { getProject, recordEvent } from '../projects/projects';
+import { getParties } from '../projects/parties';
+import { recordEvent } from '../projects/projects';
 
 /** With no lead time stated, the law allows 30 days (Code de la consommation, L216-1). */
 const DEFAULT_LEAD_DAYS = 30;
@@ -62,30 +63,39 @@ export async function getOpenQuote(ctx: Context, id: string): Promise<Quote> {
   return quote;
 }
 
+/** What a quote or a typed invoice starts from. */
+export async function newContent(ctx: Context, projectId: string): Promise<QuoteContent> {
+  await requireLicence(ctx, { need: 'documents' });
+  const { project, customer, company } = await getParties(ctx, projectId);
+  if (!isOnboarded(company)) throw new Refusal(text.noCompany);
+  const issueDate = today(ctx);
+  const percent = company.legal.depositPct;
+  return {
+    subject: project.title,
+    issueDate,
+    validUntil: addDays(issueDate, company.quoteValidityDays),
+    completionDate: addDays(issueDate, DEFAULT_LEAD_DAYS),
+    lines: [],
+    vatTreatment: company.vatRegime,
+    discountHt: ZERO,
+    deposit: percent === '0' ? null : { kind: 'percent', percent },
+    subsidies: [],
+    job: null,
+    place: customer.type === 'person' ? 'home' : 'premises',
+    waste: '',
+    orderNo: '',
+  };
+}
+
 export function createQuote(
   ctx: Context,
   projectId: string,
   start: Partial<QuoteContent> = {},
 ): Promise<string> {
   return transact(ctx, async (tx) => {
-    await requireLicence(tx, { need: 'documents' });
-    const company = await getCompany(tx);
-    if (!isOnboarded(company)) throw new Refusal(text.noCompany);
-    const issueDate = today(tx);
-    const content: QuoteContent = {
-      subject: (await getProject(tx, projectId)).title,
-      issueDate,
-      validUntil: addDays(issueDate, company.quoteValidityDays),
-      completionDate: addDays(issueDate, DEFAULT_LEAD_DAYS),
-      lines: [],
-      vatTreatment: company.vatRegime,
-      discountHt: ZERO,
-      deposit: null,
-      subsidies: [],
-      ...start,
-    };
+    const content = { ...(await newContent(tx, projectId)), ...start };
     const id = tx.hashing.uuid();
-    const number = await takeNumber(tx, 'D', issueDate);
+    const number = await takeNumber(tx, 'D', today(tx));
     await tx.db
       .insertInto('quotes')
       .values({

@@ -48,6 +48,9 @@ test('a name, a drawing and the quote as shown are required', async () => {
   await expect(
     signQuote(ctx, offer, { name: 'A', drawing: { ...drawing, paths: [] } }),
   ).rejects.toThrow(/Sign in the box/);
+  await expect(signQuote(ctx, offer, { ...signer, consents: [] })).rejects.toThrow(
+    /tick the required/,
+  );
   await saveQuote(ctx, quoteId, { ...(await getQuote(ctx, quoteId)).content, lines: [line('5')] });
   await expect(signQuote(ctx, offer, signer)).rejects.toThrow(/changed meanwhile/);
   expect(await numbers(ctx)).toEqual([]);

@@ -1,6 +1,8 @@
 import { parseOrRefuse } from '@/domain/fields';
-import { invoiceOfQuote } from '@/domain/freeze';
+
 import type { FrozenQuote } from '@/domain/frozenDocument';
+import { signingInvoice } from '@/domain/invoicing';
+import { consentsFor } from '@/domain/legal/consents';
 import { requireIssuable } from '@/domain/quoteChecks';
 import { Refusal } from '@/domain/refusal';
 import { signerSchema, type Drawing } from '@/domain/signature';
@@ -9,12 +11,17 @@ import { now, type Context } from '../context';
 import { issueInvoice } from '../issuing/issueInvoice';
 import { requireLicence } from '../licence/licence';
 import { renderPdf } from '../pdf';
+import type { Bytes } from '../ports';
 import { getProject, recordEvent } from '../projects/projects';
 import { freezeQuote, storeCopy } from '../quotes/quoteCopies';
 import { requireUnchanged } from '../quotes/quoteMoves';
 import { contentColumns, getOpenQuote } from '../quotes/quotes';
 
 const text = {
+  unticked: {
+    en: 'The customer must first tick the required boxes above.',
+    fr: 'Le client doit d’abord cocher les cases obligatoires ci-dessus.',
+  },
   noDrawing: { en: 'Sign in the box first.', fr: 'Signez d’abord dans le cadre.' },
   signed: (number: string, name: string): Message => ({
     en: `Quote ${number} signed by ${name}`,
@@ -27,28 +34,39 @@ export interface Offer {
   quoteId: string;
   saveCount: number;
   document: FrozenQuote;
+  pdf: Bytes;
 }
 
 export async function prepareOffer(ctx: Context, quoteId: string): Promise<Offer> {
   await requireLicence(ctx, { need: 'documents' });
   const quote = await getOpenQuote(ctx, quoteId);
   requireIssuable(quote.content);
-  return { quoteId, saveCount: quote.saveCount, document: await freezeQuote(ctx, quote) };
+  const document = await freezeQuote(ctx, quote);
+  return { quoteId, saveCount: quote.saveCount, document, pdf: await renderPdf(ctx, document) };
 }
 
 /** Locks the quote, stores its signed PDF and issues its invoice, all or nothing. Returns the invoice's id. */
 export async function signQuote(
   ctx: Context,
   offer: Offer,
-  signer: { name: string; drawing: Drawing },
+  signer: { name: string; drawing: Drawing; consents: readonly string[] },
 ): Promise<string> {
   const { name } = parseOrRefuse(signerSchema, signer);
   if (signer.drawing.paths.length === 0) throw new Refusal(text.noDrawing);
-  const { quoteId, saveCount } = offer;
+  const { quoteId, saveCount, document } = offer;
+  const consents = consentsFor(document);
+  const isTicked = ({ key }: { key: string }): boolean => signer.consents.includes(key);
+  if (consents.some((consent) => consent.required && !isTicked(consent)))
+    throw new Refusal(text.unticked);
+  const evidence = {
+    shownSha256: await ctx.hashing.sha256(offer.pdf),
+    consents: consents.filter(isTicked).map((consent) => consent.text),
+  };
   const { projectId, number, content } = await getOpenQuote(ctx, quoteId);
   const signedAt = now(ctx);
   const signed = {
-    ...offer.document,
+    ...document,
+    evidence,
     signature: { name, drawing: signer.drawing, signedAt, timeZone: ctx.clock.timeZone() },
   };
   const pdf = await renderPdf(ctx, signed);
@@ -57,7 +75,7 @@ export async function signQuote(
     projectId,
     quoteId,
     creditNoteOf: null,
-    draft: (reference) => invoiceOfQuote(signed, reference),
+    draft: (reference) => signingInvoice(signed, reference),
     async alongside(tx) {
       await requireUnchanged(tx, quoteId, saveCount);
       await tx.db
@@ -65,6 +83,7 @@ export async function signQuote(
         .set({ ...contentColumns(content), status: 'signed', signedAt, signerName: name })
         .where('id', '=', quoteId)
         .execute();
+      await storeCopy(tx, quoteId, 'shown', document, offer.pdf);
       await storeCopy(tx, quoteId, 'signed', signed, pdf);
       await recordEvent(tx, projectId, text.signed(number, name));
     },

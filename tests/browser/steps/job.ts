@@ -94,10 +94,15 @@ export async function drawSignature(page: Page) {
   await browser.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
 }
 
-export async function confirmSignature(page: Page) {
+export async function confirmSignature(page: Page, kind = 'Invoice') {
   await drawSignature(page);
+  for (const box of await page
+    .getByRole('checkbox', { checked: false })
+    .all()
+    .then((boxes) => boxes.reverse()))
+    await box.click();
   await button(page, 'Confirm').dblclick();
-  await expect(page.getByRole('heading', { name: /^Invoice F-/ })).toBeVisible();
+  await expect(page.getByRole('heading', { name: new RegExp(`^${kind} F-`) })).toBeVisible();
 }
 
 export async function chooseFromMenu(page: Page, item: string) {
@@ -109,7 +114,7 @@ export async function agree(page: Page, verb: string) {
   await marked(page, 'dialog').getByRole('button', { name: verb }).click();
 }
 
-export async function downloadedText(page: Page, buttonName: string) {
+export async function downloadedText(page: Page, buttonName: string | RegExp) {
   const [download] = await Promise.all([
     page.waitForEvent('download'),
     button(page, buttonName).click(),

@@ -2,10 +2,17 @@ import type { IsoDate, IsoInstant } from '@/domain/dates';
 import type { FrozenInvoice, InvoiceKind } from '@/domain/frozenDocument';
 import type { Cents } from '@/domain/money';
 import type { JournalEntry } from '@/domain/payment';
+import type { QuoteContent } from '@/domain/quote';
 import { frozenRows, type Json } from '../columns';
 
 export interface InvoiceTables {
   payments: JournalEntry;
+  invoiceDrafts: {
+    id: string;
+    projectId: string;
+    replaces: string | null;
+    content: Json<QuoteContent>;
+  };
   /** Invoices and credit notes. The columns repeat `snapshot`, so that lists need not parse it. */
   invoices: {
     id: string;
@@ -64,4 +71,10 @@ export const invoicesSchema = [
   ) STRICT`,
   `CREATE INDEX payments_by_invoice ON payments (invoiceId)`,
   ...frozenRows('payments'),
+  `CREATE TABLE invoiceDrafts (
+    id TEXT PRIMARY KEY,
+    projectId TEXT NOT NULL REFERENCES projects ON DELETE CASCADE,
+    replaces TEXT REFERENCES invoices,
+    content TEXT NOT NULL
+  ) STRICT`,
 ];

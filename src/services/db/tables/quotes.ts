@@ -13,11 +13,11 @@ export interface QuoteTables {
     totalHt: Cents;
     totalTtc: Cents;
   };
-  /** A quote as it was sent, or as it was signed. */
+  /** A quote as it was sent, as it was shown for signing, or as it was signed. */
   quoteCopies: {
     id: string;
     quoteId: string;
-    purpose: 'sent' | 'signed';
+    purpose: 'sent' | 'shown' | 'signed';
     revision: number;
     at: IsoInstant;
     pdfSha256: string;
@@ -63,5 +63,5 @@ export const quotesSchema = [
     snapshot TEXT NOT NULL,
     UNIQUE (quoteId, purpose, revision)
   ) STRICT`,
-  ...frozenRows('quoteCopies', `OLD.purpose = 'signed'`),
+  ...frozenRows('quoteCopies', `OLD.purpose != 'sent'`),
 ];
