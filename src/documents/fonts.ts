@@ -1,7 +1,8 @@
 import type { ContentText } from 'pdfmake/interfaces';
 
 export const MAIN_FONTS = ['regular', 'bold', 'heading'] as const;
-const SPARE_FONTS = ['fallback', 'emoji'] as const;
+/** Tried in this order for an unusual character. */
+const SPARE_FONTS = ['regular', 'fallback', 'emoji'] as const;
 export type FontName = (typeof MAIN_FONTS)[number] | (typeof SPARE_FONTS)[number];
 export type LoadFont = (name: FontName) => Promise<Uint8Array>;
 

@@ -3,7 +3,7 @@ import type { FrozenQuote } from '@/domain/frozenDocument';
 import { formatInstant } from '@/i18n/format';
 import { cells, stamp, textLines } from './style';
 
-/** The withdrawal notice, then its form, on a page of their own. */
+/** The withdrawal notice, then its form. */
 export function withdrawalPage({ withdrawal }: FrozenQuote): Content[] {
   if (!withdrawal) return [];
   const { notice, form } = withdrawal;
@@ -11,7 +11,7 @@ export function withdrawalPage({ withdrawal }: FrozenQuote): Content[] {
     (gap: number) =>
     (text: string): Content => ({ text, margin: [0, 0, 0, gap] });
   return [
-    { text: notice.title, style: 'name', fontSize: 12, pageBreak: 'before' },
+    { text: notice.title, style: 'name', fontSize: 12, margin: [0, 14, 0, 0] },
     ...notice.sections.flatMap(({ title, paragraphs }): Content[] => [
       { text: title, style: 'strong', margin: [0, 6, 0, 3] },
       ...paragraphs.map(spaced(4)),

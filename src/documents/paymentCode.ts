@@ -1,4 +1,4 @@
-import type { Content } from 'pdfmake/interfaces';
+import type { Column, Content } from 'pdfmake/interfaces';
 import type { FrozenInvoice } from '@/domain/frozenDocument';
 import { centsToDecimal } from '@/domain/money';
 import { leftToPay } from '@/domain/quote';
@@ -25,22 +25,19 @@ export function transferText(invoice: FrozenInvoice): string | null {
   ].join('\n');
 }
 
-export function paymentCode(invoice: FrozenInvoice): Content[] {
+export function paymentCode(invoice: FrozenInvoice): Column[] {
   const qr = transferText(invoice);
   if (qr === null) return [];
   const caption: Content = {
-    text: 'Pour payer par virement, scannez ce code avec l’application de votre banque.',
+    text: 'Scannez pour payer par virement',
     style: 'small',
-    margin: [10, 30, 0, 0],
+    margin: [0, 3, 0, 0],
   };
   return [
     {
+      width: 90,
       unbreakable: true,
-      margin: [0, 4, 0, 0],
-      columns: [
-        { width: 'auto', stack: [{ qr, eccLevel: 'M', fit: 90, foreground: INK }] },
-        caption,
-      ],
+      stack: [{ qr, eccLevel: 'M', fit: 90, foreground: INK }, caption],
     },
   ];
 }

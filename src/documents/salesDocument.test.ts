@@ -57,10 +57,13 @@ test('a total of 12 345,67 € stays in one piece', async () => {
 });
 
 test('awkward characters print as typed, and one that no font has breaks nothing', async () => {
-  const { bytes, name } = await invoice([line('1', { label: '1/4" & 3/8" <5 m\nΔT cœur 🙂 漢' })], {
-    name: '../Zoé: "A/B" $&',
-  });
-  expect(await pdfText(bytes)).toContain('1/4" & 3/8" <5 m ΔT cœur 🙂 ?');
+  const { bytes, name } = await invoice(
+    [line('1', { label: '1/4" & 3/8" <5 m\nΔT ≈ ≤ cœur 🙂 漢' })],
+    {
+      name: '../Zoé: "A/B" $&',
+    },
+  );
+  expect(await pdfText(bytes)).toContain('1/4" & 3/8" <5 m ΔT ≈ ≤ cœur 🙂 ?');
   expect(name).toBe('facture-F-2027-0001-zoe-a-b.pdf');
 });
 

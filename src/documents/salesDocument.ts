@@ -1,6 +1,6 @@
 import type { Content } from 'pdfmake/interfaces';
 
-import { documentTitle, type FrozenDocument } from '@/domain/frozenDocument';
+import { documentTitle, type FrozenDocument, type Mention } from '@/domain/frozenDocument';
 import { facturXml } from './facturX';
 import type { LoadFont } from './fonts';
 import { footerOf, heading } from './heading';
@@ -9,7 +9,10 @@ import { linesTable } from './linesTable';
 import { paymentCode } from './paymentCode';
 import { render } from './render';
 import { signatureBlock } from './signatureBlock';
+import { sizingPages } from './sizingNote';
 import { totalsBlock } from './totalsBlock';
+
+const ABOVE_SIGNATURE = ['vatExemption', 'paymentTerms', 'reducedVat', 'sevenDays'];
 
 /** A quote, an invoice or a credit note. */
 export function renderSalesDocument(
@@ -18,26 +21,29 @@ export function renderSalesDocument(
   load: LoadFont,
 ): Promise<Uint8Array<ArrayBuffer>> {
   const { seller, lines, mentions } = document;
-  const terms = mentions.map(({ title, text }): Content => ({
-    fontSize: 8,
-    margin: [0, 0, 0, 4],
-    text: [{ text: `${title}. `, style: 'strong' }, { text }],
-  }));
+  const terms = (printed: readonly Mention[]): Content[] =>
+    printed.map(({ title, text }) => ({
+      fontSize: 8,
+      margin: [0, 0, 0, 4],
+      text: [{ text: `${title}. `, style: 'strong' }, { text }],
+    }));
+  const isAgreed = ({ key }: Mention): boolean => ABOVE_SIGNATURE.includes(key);
   const ending =
     document.kind === 'quote'
-      ? [signatureBlock(document), ...withdrawalPage(document), ...evidencePage(document)]
-      : paymentCode(document);
+      ? [
+          ...terms(mentions.filter(isAgreed)),
+          signatureBlock(document),
+          ...terms(mentions.filter((mention) => !isAgreed(mention))),
+          ...(document.sizing ? sizingPages(document.sizing, true) : []),
+          ...withdrawalPage(document),
+          ...evidencePage(document),
+        ]
+      : [{ columnGap: 12, columns: [{ stack: terms(mentions) }, ...paymentCode(document)] }];
   return render(
     {
       title: documentTitle(document).fr,
       footer: footerOf(seller),
-      content: [
-        ...heading(document, logo),
-        linesTable(lines),
-        totalsBlock(document),
-        ...terms,
-        ...ending,
-      ],
+      content: [...heading(document, logo), linesTable(lines), totalsBlock(document), ...ending],
       facturXml: document.kind === 'quote' ? undefined : facturXml(document),
     },
     load,

@@ -5,6 +5,8 @@ export const MAX_SLOTS = 5;
 export interface IndoorSlot {
   modelId: string;
   roomId: string | null;
+  /** Of the liquid pipe. */
+  pipeLengthM?: number | null;
 }
 
 /** An outdoor unit with the indoor units that are piped to it. */

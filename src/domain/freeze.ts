@@ -56,7 +56,11 @@ export function frozenContent(
   };
 }
 
-export function frozenQuote({ number, revision, content }: Quote, parties: Parties): FrozenQuote {
+export function frozenQuote(
+  { number, revision, content }: Quote,
+  parties: Parties,
+  sizing: FrozenQuote['sizing'],
+): FrozenQuote {
   const base = frozenContent(content, parties);
   const { issueDate, validUntil, deposit, place, waste } = content;
   return withMentions({
@@ -70,6 +74,7 @@ export function frozenQuote({ number, revision, content }: Quote, parties: Parti
     waste,
     deposit: deposit && depositTotals(base.totals, deposit),
     withdrawal: place === 'home' ? withdrawalPages(base.seller, hasGoods(base)) : null,
+    sizing,
     signature: null,
     evidence: null,
   });

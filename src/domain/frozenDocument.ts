@@ -10,6 +10,7 @@ import type { Cents } from './money';
 import type { SigningPlace, Subsidy } from './quote';
 import type { PricedLine, WordsLine } from './quoteLine';
 import type { Signature } from './signature';
+import type { SizingNote } from './sizingText';
 import type { Totals } from './totals';
 import type { VatTreatment } from './vat';
 
@@ -62,6 +63,7 @@ export interface FrozenQuote extends FrozenBase {
   place: SigningPlace;
   waste: string;
   withdrawal: WithdrawalPages | null;
+  sizing: SizingNote | null;
   signature: Signature | null;
   /** The hash of the PDF that the signer was shown, and the boxes that they ticked. */
   evidence: { shownSha256: string; consents: string[] } | null;

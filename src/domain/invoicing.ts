@@ -69,6 +69,7 @@ function wholeInvoice(quote: FrozenQuote, issue: DocumentReference): FrozenInvoi
     signature,
     evidence,
     withdrawal,
+    sizing,
     place,
     waste,
     ...shared
@@ -118,10 +119,14 @@ export function balanceInvoice(
     `Acompte déjà facturé (${deposits.map(({ number }) => number).join(', ')})`,
     '-1',
   );
+  // Without a section of their own, the deductions would count in the last one's subtotal.
+  const heading = whole.lines.some(({ kind }) => kind === 'section')
+    ? [{ id: 'deposits', kind: 'section' as const, label: 'Acomptes' }]
+    : [];
   return withMentions({
     ...whole,
     kind: 'balance' as const,
-    lines: [...whole.lines, ...deducted],
+    lines: [...whole.lines, ...heading, ...deducted],
     totals: left,
     cites: deposits.map(referenceOf),
   });

@@ -1,7 +1,8 @@
 import { z } from 'zod';
 import { optionalAddressSchema } from './address';
+import { winterField } from './climate';
 import type { IsoInstant } from './dates';
-import { numberField, requiredText } from './fields';
+import { requiredText } from './fields';
 import type { QuoteStatus } from './quote';
 
 export type ProjectStatus = 'survey' | 'quoted' | 'won' | 'installed' | 'closed' | 'lost';
@@ -9,7 +10,8 @@ export type ProjectStatus = 'survey' | 'quoted' | 'won' | 'installed' | 'closed'
 export const projectSchema = z.object({
   title: requiredText(),
   siteAddress: optionalAddressSchema,
-  outdoorTempC: numberField({ decimals: 1, min: -40, max: 30 }),
+  /** Null follows the postcode. */
+  outdoorTempC: winterField,
 });
 
 export type ProjectDetails = z.output<typeof projectSchema>;

@@ -37,6 +37,7 @@ export interface QuoteContent {
   waste: string;
   /** A business customer's order number. */
   orderNo: string;
+  withSizingNote: boolean;
 }
 
 export interface Quote {

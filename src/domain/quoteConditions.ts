@@ -24,6 +24,7 @@ export const conditionsSchema = z
     place: z.enum(SIGNING_PLACES),
     waste: optionalText(1000),
     orderNo: optionalText(60),
+    withSizingNote: z.boolean(),
   })
   .refine(
     ({ depositPct, depositTtc }) => depositPct === '0' || depositTtc === 0,

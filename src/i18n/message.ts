@@ -7,7 +7,7 @@ export type Message = Readonly<Record<Language, string>>;
 /** What a screen shows: the app's own words, or the user's, which are never translated. */
 export type Label = Message | string;
 
-export function translate(label: Label, language: Language): string {
+function translate(label: Label, language: Language): string {
   return typeof label === 'string' ? label : label[language];
 }
 

@@ -1,5 +1,9 @@
 import { createContext, useCallback, useContext } from 'react';
-import { translate, type Label, type Language } from '@/i18n/message';
+import { NO_BREAK_SPACE } from '@/i18n/format';
+import type { Label, Language } from '@/i18n/message';
+
+/** French puts a space before these signs, at which a line must not break. */
+const LOOSE_SPACE = / (?=[:;?!»])/g;
 
 export const LanguageContext = createContext<Language>('fr');
 
@@ -10,5 +14,9 @@ export function useLanguage(): Language {
 /** The kit translates its own labels. This is for text that is joined, or goes elsewhere. */
 export function useT(): (label: Label) => string {
   const language = useLanguage();
-  return useCallback((label) => translate(label, language), [language]);
+  return useCallback(
+    (label) =>
+      typeof label === 'string' ? label : label[language].replace(LOOSE_SPACE, NO_BREAK_SPACE),
+    [language],
+  );
 }

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { makeAutoObservable, observableRef } from 'mobx';
 import { createContext, useContext } from 'react';
 import { LicenceRefusal } from '@/domain/licence';
+import { common } from '@/i18n/common';
 import type { Label } from '@/i18n/message';
 import { describeFailure } from './failure';
 
@@ -41,6 +42,10 @@ export class Overlays {
     return new Promise((answer) => {
       this.dialog = { ...question, answer };
     });
+  }
+
+  confirmDelete(title: Label, body?: Label): Promise<boolean> {
+    return this.ask({ title, body, confirm: common.delete, destructive: true });
   }
 
   answer(agreed: boolean): void {

@@ -5,10 +5,12 @@ import { Refusal } from '@/domain/refusal';
 import { equipmentJob } from './equipment';
 import { amountJob, totalsJob } from './money';
 import { priceListJob } from './priceList';
+import { roomJob } from './room';
 
 const jobs: Record<string, (input: unknown) => object | Promise<object>> = {
   'price-list': priceListJob,
   amount: amountJob,
+  room: roomJob,
   totals: totalsJob,
   equipment: equipmentJob,
 };

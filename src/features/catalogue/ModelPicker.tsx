@@ -20,6 +20,8 @@ const text = {
 interface Props {
   title?: Message;
   accepts?: (model: PricedModel) => boolean;
+  /** Models with a lower rank come first. */
+  rank?: (model: PricedModel) => number;
   /** What a missing model starts from, should the installer add it. */
   newModel?: NewModel;
   onPick: (model: PricedModel) => unknown;
@@ -29,6 +31,7 @@ interface Props {
 export function ModelPicker({
   title = text.title,
   accepts = () => true,
+  rank = () => 0,
   newModel,
   onPick,
   onClose,
@@ -48,7 +51,12 @@ export function ModelPicker({
       footer={<Button label={addModelText} icon={Plus} onPress={() => setAdding(true)} />}
     >
       <Loaded query={query}>
-        {({ models }) => <ModelList models={models.filter(accepts)} onPick={pick} />}
+        {({ models }) => (
+          <ModelList
+            models={models.filter(accepts).sort((a, b) => rank(a) - rank(b))}
+            onPick={pick}
+          />
+        )}
       </Loaded>
       {adding && (
         <ModelSheet

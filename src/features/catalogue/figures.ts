@@ -37,7 +37,7 @@ export function figuresFor(type: ModelType): Figure[] {
     type === 'multi' && ['capacityIndex', 'maxConnectedIndex', 'minIndoor', 'maxIndoor'],
     type === 'ducted' && ['staticPressurePa', 'staticPressureMaxPa'],
     kindOf(type) === 'outdoor'
-      ? ['chargeKg']
+      ? ['chargeKg', 'prechargedLengthM', 'extraChargeGPerM']
       : type !== 'hydraulic' && ['capacityIndex', 'airflowM3h'],
   ];
   return asked.flatMap((figures) => figures || []);

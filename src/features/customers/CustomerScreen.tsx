@@ -52,7 +52,7 @@ const text = {
 
 function CustomerFile({ customer }: { customer: Customer }): ReactElement {
   const ctx = useServices();
-  const { ask } = useOverlays();
+  const { confirmDelete } = useOverlays();
   const leave = useLeaveDeleted();
   const [editing, setEditing] = useState(false);
   const { id, type, name, phone, email, billingAddress, regNo, notes } = customer;
@@ -64,15 +64,7 @@ function CustomerFile({ customer }: { customer: Customer }): ReactElement {
 
   async function remove(): Promise<void> {
     await requireCustomerDeletable(ctx, id);
-    if (
-      !(await ask({
-        title: text.deleteTitle,
-        body: text.deleteBody,
-        confirm: common.delete,
-        destructive: true,
-      }))
-    )
-      return;
+    if (!(await confirmDelete(text.deleteTitle, text.deleteBody))) return;
     await deleteCustomer(ctx, id);
     leave();
   }

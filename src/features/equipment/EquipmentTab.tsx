@@ -4,7 +4,8 @@ import { checkSet } from '@/domain/compatibility';
 import { modelIdsOf, newGroup } from '@/domain/equipmentSet';
 import { BrandList } from '@/features/catalogue/BrandList';
 import { getCatalogue } from '@/services/catalogue/catalogue';
-import { createSet, listSets, requireSetAllowed } from '@/services/equipment/equipmentSets';
+import { createSet, requireSetAllowed } from '@/services/equipment/equipmentSets';
+import { listSets } from '@/services/equipment/storedSets';
 import { Body } from '@/ui/Body';
 import { Loaded } from '@/ui/Loaded';
 import { Plate } from '@/ui/Plate';
@@ -13,6 +14,7 @@ import { useServices } from '@/ui/services';
 import { Text } from '@/ui/Text';
 import { useQuery } from '@/ui/useQuery';
 import { OutdoorPicker } from './OutdoorPicker';
+import { Proposals } from './Proposals';
 import { text } from './text';
 import { VerdictBadge } from './Verdict';
 
@@ -46,6 +48,7 @@ export function EquipmentTab({ projectId }: { projectId: string }): ReactElement
               ))}
             </Plate>
           )}
+          <Proposals projectId={projectId} />
           <Text colour="muted">{sets.length > 0 ? text.another : text.start}</Text>
           <BrandList catalogue={catalogue} onPick={pickBrand} />
           {brand && (

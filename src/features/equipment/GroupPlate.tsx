@@ -3,16 +3,18 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactElement } from 'react';
 import type { Catalogue } from '@/domain/catalogueModel';
 import { acceptsIndoor, checkGroup, slotLimit } from '@/domain/compatibility';
+import { misfit } from '@/domain/coverage';
 import { MAX_SLOTS, type OutdoorGroup } from '@/domain/equipmentSet';
 import { WITHOUT_PRO } from '@/domain/licence';
 import { TYPE_NAMES } from '@/domain/modelLine';
+import { reportCharge } from '@/domain/sizingText';
 import { ModelPicker } from '@/features/catalogue/ModelPicker';
 import { ModelRow } from '@/features/catalogue/ModelRow';
 import { ModelSheet } from '@/features/catalogue/ModelSheet';
 import { watts } from '@/features/heatLoss/watts';
 import { dotted } from '@/i18n/message';
 import { requireLicence } from '@/services/licence/licence';
-import type { StoredRoom } from '@/services/rooms/rooms';
+import type { StoredRoom, Study } from '@/services/rooms/rooms';
 import { Button } from '@/ui/Button';
 import { Checkbox } from '@/ui/Checkbox';
 import { Column } from '@/ui/layout';
@@ -22,6 +24,7 @@ import { Plate } from '@/ui/Plate';
 import { Row } from '@/ui/Row';
 import { Select } from '@/ui/Select';
 import { useServices } from '@/ui/services';
+import { ChargePlate } from './ChargePlate';
 import { OutdoorPicker } from './OutdoorPicker';
 import type { SetDraft } from './SetDraft';
 import { text } from './text';
@@ -31,11 +34,12 @@ interface Props {
   group: OutdoorGroup;
   rank: number;
   catalogue: Catalogue;
-  rooms: readonly StoredRoom[];
+  study: Study;
 }
 
 /** One outdoor unit, its slots, and what is wrong or unknown about them. */
-export function GroupPlate({ draft, group, rank, catalogue, rooms }: Props): ReactElement {
+export function GroupPlate({ draft, group, rank, catalogue, study }: Props): ReactElement {
+  const { rooms, winterC, need } = study;
   const ctx = useServices();
   const { toast } = useOverlays();
   const [open, setOpen] = useState<'outdoor' | 'figures' | number | null>(null);
@@ -135,6 +139,14 @@ export function GroupPlate({ draft, group, rank, catalogue, rooms }: Props): Rea
           />
         </Notice>
       )}
+      {count > 0 && (
+        <ChargePlate
+          group={group}
+          report={reportCharge(group, catalogue.byId, rooms)}
+          onChange={(changed) => draft.putGroup(rank, changed)}
+          onFigures={() => setOpen('figures')}
+        />
+      )}
       {open === 'outdoor' && (
         <OutdoorPicker
           brand={draft.set.brand}
@@ -147,6 +159,11 @@ export function GroupPlate({ draft, group, rank, catalogue, rooms }: Props): Rea
         <ModelPicker
           title={room ? dotted(room.name, watts(room.lossW)) : text.indoor}
           accepts={(model) => acceptsIndoor(outdoor, model)}
+          rank={
+            room && winterC !== null
+              ? (model) => misfit(outdoor, model, room, winterC, need)
+              : undefined
+          }
           newModel={{
             brand: outdoor.brand,
             type: outdoor.type === 'airWater' ? 'hydraulic' : 'wall',

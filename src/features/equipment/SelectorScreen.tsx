@@ -5,23 +5,23 @@ import { observer } from 'mobx-react-lite';
 import { useState, type ReactElement } from 'react';
 import type { Catalogue } from '@/domain/catalogueModel';
 import { checkSet } from '@/domain/compatibility';
+import { coverageOf } from '@/domain/coverage';
 import { totalLossW } from '@/domain/heatLoss';
+import { describeCoverage, FLAG_NAMES, measured } from '@/domain/sizingText';
 import { watts } from '@/features/heatLoss/watts';
 import { common } from '@/i18n/common';
 import { getCatalogue } from '@/services/catalogue/catalogue';
-import {
-  deleteSet,
-  getSet,
-  quoteSet,
-  saveSet,
-  type StoredSet,
-} from '@/services/equipment/equipmentSets';
+import { deleteSet, quoteSet, saveSet } from '@/services/equipment/equipmentSets';
+import { getSet, type StoredSet } from '@/services/equipment/storedSets';
 import { requireLicence } from '@/services/licence/licence';
-import { listRooms } from '@/services/rooms/rooms';
+import { getStudy } from '@/services/rooms/rooms';
+import { Badge } from '@/ui/Badge';
 import { Button } from '@/ui/Button';
 import { Loaded } from '@/ui/Loaded';
 import { goBack } from '@/ui/navigation';
 import { useOverlays } from '@/ui/overlays';
+import { Plate } from '@/ui/Plate';
+import { Row } from '@/ui/Row';
 import { Screen } from '@/ui/Screen';
 import { useServices } from '@/ui/services';
 import { useQuery, useQueryOnce } from '@/ui/useQuery';
@@ -38,10 +38,13 @@ const Selector = observer(function Selector({
   catalogue,
 }: StoredSet & { catalogue: Catalogue }): ReactElement {
   const ctx = useServices();
-  const { ask } = useOverlays();
+  const { confirmDelete } = useOverlays();
   const [draft] = useState(() => new SetDraft(set, (changed) => saveSet(ctx, id, changed)));
   const [adding, setAdding] = useState(false);
-  const rooms = useQuery(listRooms, projectId).data ?? [];
+  const study = useQuery(getStudy, projectId).data;
+  const { rooms = [], winterC = null, need = 'both' } = study ?? {};
+  const coverage =
+    winterC === null ? [] : coverageOf(draft.set, catalogue.byId, rooms, winterC, need);
   const { brand, groups } = draft.set;
   const check = checkSet(draft.set, catalogue.byId);
 
@@ -51,15 +54,7 @@ const Selector = observer(function Selector({
   }
 
   async function remove(): Promise<void> {
-    if (
-      !(await ask({
-        title: text.deleteTitle,
-        body: text.deleteBody,
-        confirm: common.delete,
-        destructive: true,
-      }))
-    )
-      return;
+    if (!(await confirmDelete(text.deleteTitle, text.deleteBody))) return;
     await deleteSet(ctx, id);
     goBack();
   }
@@ -81,16 +76,31 @@ const Selector = observer(function Selector({
         </>
       }
     >
-      {groups.map((group, rank) => (
-        <GroupPlate
-          key={rank}
-          draft={draft}
-          group={group}
-          rank={rank}
-          catalogue={catalogue}
-          rooms={rooms}
-        />
-      ))}
+      {study &&
+        groups.map((group, rank) => (
+          <GroupPlate
+            key={rank}
+            draft={draft}
+            group={group}
+            rank={rank}
+            catalogue={catalogue}
+            study={study}
+          />
+        ))}
+      {coverage.length > 0 && (
+        <Plate title={text.given} flush>
+          {coverage.map((each) => (
+            <Row
+              key={each.roomId}
+              testID="coverage"
+              title={rooms.find(({ id: roomId }) => roomId === each.roomId)?.name ?? text.wholeHome}
+              subtitle={describeCoverage(each)}
+              value={Number.isFinite(each.cover) ? measured(each.cover * 100, '%') : undefined}
+              badge={each.flag ? <Badge tone="warn" label={FLAG_NAMES[each.flag]} /> : undefined}
+            />
+          ))}
+        </Plate>
+      )}
       <Button label={text.addOutdoor} icon={Plus} variant="quiet" onPress={addOutdoor} />
       {adding && (
         <OutdoorPicker

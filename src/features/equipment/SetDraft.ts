@@ -46,7 +46,7 @@ export class SetDraft {
     await this.putGroup(rank, {
       ...group,
       confirmed,
-      indoor: replaced(group.indoor, slot, indoor),
+      indoor: replaced(group.indoor, slot, indoor && { ...group.indoor[slot], ...indoor }),
     });
   }
 }

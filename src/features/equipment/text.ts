@@ -16,6 +16,10 @@ export const text = {
     en: 'I have checked this combination in the manual',
     fr: 'J’ai vérifié cette combinaison dans la notice',
   },
+  pipes: { en: 'Pipes and refrigerant', fr: 'Liaisons et fluide' },
+  chargeFigures: { en: 'Charge figures of the outdoor unit', fr: 'Données de charge du groupe' },
+  given: { en: 'At the design temperature', fr: 'À la température de base' },
+  wholeHome: { en: 'All rooms', fr: 'Toutes les pièces' },
   addToQuote: { en: 'Add to quote', fr: 'Ajouter au devis' },
   needs: (power: Message): Message => ({
     en: `Rooms need ${power.en}`,
@@ -28,8 +32,8 @@ export const text = {
   },
   sets: { en: 'Sets', fr: 'Ensembles' },
   start: {
-    en: 'Pick a brand, then its outdoor unit and its indoor units.',
-    fr: 'Choisissez une marque, puis son groupe extérieur et ses unités intérieures.',
+    en: 'Or pick a brand, then its outdoor unit and its indoor units.',
+    fr: 'Ou choisissez une marque, puis son groupe extérieur et ses unités intérieures.',
   },
   another: {
     en: 'For another set, pick its brand.',

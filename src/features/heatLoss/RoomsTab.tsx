@@ -2,13 +2,16 @@ import { router } from 'expo-router';
 import Bath from 'lucide-react-native/icons/bath';
 import BedDouble from 'lucide-react-native/icons/bed-double';
 import CookingPot from 'lucide-react-native/icons/cooking-pot';
+import FileText from 'lucide-react-native/icons/file-text';
 import LampDesk from 'lucide-react-native/icons/lamp-desk';
 import Plus from 'lucide-react-native/icons/plus';
 import Sofa from 'lucide-react-native/icons/sofa';
+import Thermometer from 'lucide-react-native/icons/thermometer';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactElement } from 'react';
 import { totalLossW } from '@/domain/heatLoss';
 import { FIRST_ROOM, nextRoomName } from '@/domain/room';
+import { named } from '@/domain/sizingText';
 import { formatNumber } from '@/i18n/format';
 import { inEachLanguage, type Message } from '@/i18n/message';
 import {
@@ -32,7 +35,10 @@ import { Row } from '@/ui/Row';
 import { useServices } from '@/ui/services';
 import { Text } from '@/ui/Text';
 import { useQuery } from '@/ui/useQuery';
+import { ClimateSheet, describeClimate } from './ClimateSheet';
 import { RoomSheet, type RoomStart } from './RoomSheet';
+import { TermsChart } from './TermsChart';
+import { roomText } from './text';
 import { watts } from './watts';
 
 const text = {
@@ -47,10 +53,8 @@ const text = {
   total: { en: 'Total heat loss', fr: 'Déperditions totales' },
   next: { en: 'Choose equipment', fr: 'Choisir le matériel' },
   tooCold: { en: 'Check the temperature', fr: 'Température à revoir' },
-  outdoors: (tempC: number): Message => ({
-    en: `${formatNumber(tempC, 'en', 1, '°C')} outdoors`,
-    fr: `${formatNumber(tempC, 'fr', 1, '°C')} dehors`,
-  }),
+  where: { en: 'Where the heat goes', fr: 'Où part la chaleur' },
+  note: { en: 'Sizing note', fr: 'Note de dimensionnement' },
   remove: (name: string): Message => ({ en: `Remove ${name}`, fr: `Retirer ${name}` }),
   removed: (name: string): Message => ({ en: `${name} removed`, fr: `Pièce retirée : ${name}` }),
   figures: (room: StoredRoom): Message =>
@@ -72,14 +76,31 @@ const KINDS = [
 ];
 
 function Rooms({ projectId, study }: { projectId: string; study: Study }): ReactElement {
-  const { rooms, outdoorTempC } = study;
+  const { rooms, winterC } = study;
+  const [climateOpen, setClimateOpen] = useState(false);
   const ctx = useServices();
   const overlays = useOverlays();
   const t = useT();
   const [editing, setEditing] = useState<RoomStart | null>(null);
 
   function start(name: string): void {
-    setEditing({ ...(rooms.at(-1) ?? FIRST_ROOM), id: null, name, areaM2: null });
+    if (winterC === null) return setClimateOpen(true);
+    const { surfaces, windows, ...building } = rooms.at(-1) ?? FIRST_ROOM;
+    const wall = surfaces
+      .filter(({ kind }) => kind === 'wall')
+      .slice(0, 1)
+      .map((each) => ({ ...each, lengthM: null, areaM2: null }));
+    const { people, appliancesW } = FIRST_ROOM;
+    setEditing({
+      ...building,
+      surfaces: wall,
+      windows: [],
+      people,
+      appliancesW,
+      id: null,
+      name,
+      areaM2: null,
+    });
   }
 
   async function remove(room: StoredRoom): Promise<void> {
@@ -107,6 +128,14 @@ function Rooms({ projectId, study }: { projectId: string; study: Study }): React
         </Inline>
       }
     >
+      <Plate flush>
+        <Row
+          icon={Thermometer}
+          selected={winterC === null}
+          {...describeClimate(study)}
+          onPress={() => setClimateOpen(true)}
+        />
+      </Plate>
       <Plate title={text.add} flush>
         <Cells
           columns={3}
@@ -122,15 +151,7 @@ function Rooms({ projectId, study }: { projectId: string; study: Study }): React
       {rooms.length === 0 ? (
         <Notice title={text.empty} text={text.emptyHint} />
       ) : (
-        <Plate
-          title={text.rooms}
-          aside={
-            <Text variant="label" colour="muted">
-              {text.outdoors(outdoorTempC)}
-            </Text>
-          }
-          flush
-        >
+        <Plate title={text.rooms} flush>
           {rooms.map((room) => (
             <Row
               key={room.id}
@@ -138,19 +159,42 @@ function Rooms({ projectId, study }: { projectId: string; study: Study }): React
               title={room.name}
               subtitle={text.figures(room)}
               value={watts(room.lossW)}
-              badge={room.indoorTempC <= outdoorTempC && <Badge tone="warn" label={text.tooCold} />}
+              badge={
+                room.lossW === 0 ? (
+                  <Badge tone="warn" label={text.tooCold} />
+                ) : (
+                  <Text variant="small" colour="muted">
+                    {named('cooling ≈', 'froid ≈', watts(room.coolingW))}
+                  </Text>
+                )
+              }
               onPress={() => setEditing(room)}
               action={{ label: text.remove(room.name), icon: Trash, onPress: () => remove(room) }}
             />
           ))}
         </Plate>
       )}
-      {editing && (
+      <TermsChart title={text.where} terms={study.losses} />
+      <TermsChart title={roomText.cooling} terms={study.gains} />
+      {rooms.length > 0 && (
+        <Button
+          label={text.note}
+          icon={FileText}
+          onPress={() => router.push(`/sizing-note/${projectId}`)}
+        />
+      )}
+      {climateOpen && (
+        <ClimateSheet projectId={projectId} study={study} onClose={() => setClimateOpen(false)} />
+      )}
+      {editing && winterC !== null && (
         <RoomSheet
           projectId={projectId}
-          outdoorTempC={outdoorTempC}
+          study={{ ...study, winterC }}
           room={editing}
           onClose={() => setEditing(null)}
+          onDuplicate={(room) =>
+            setEditing({ ...room, id: null, name: nextRoomName(room.name, [...rooms, room]) })
+          }
         />
       )}
     </Body>

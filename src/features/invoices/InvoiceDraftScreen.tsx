@@ -26,7 +26,7 @@ import { text } from './text';
 function Editor(stored: InvoiceDraft): ReactElement {
   const { id, replaces, company, customer } = stored;
   const ctx = useServices();
-  const { ask } = useOverlays();
+  const { ask, confirmDelete } = useOverlays();
   const draft = useQuoteDraft(stored, saveInvoiceDraft);
 
   async function issue(): Promise<void> {
@@ -36,7 +36,7 @@ function Editor(stored: InvoiceDraft): ReactElement {
   }
 
   async function remove(): Promise<void> {
-    if (!(await ask({ title: text.draft, confirm: common.delete, destructive: true }))) return;
+    if (!(await confirmDelete(text.draft))) return;
     await deleteInvoiceDraft(ctx, id);
     goBack();
   }

@@ -15,17 +15,9 @@ export function SaveOrDelete({
   name?: string;
   onDelete: () => Promise<void>;
 }): ReactElement {
-  const { ask } = useOverlays();
+  const { confirmDelete } = useOverlays();
   async function remove(): Promise<void> {
-    if (
-      await ask({
-        title: name ?? '',
-        body: libraryText.deleteBody,
-        confirm: common.delete,
-        destructive: true,
-      })
-    )
-      await onDelete();
+    if (await confirmDelete(name ?? '', libraryText.deleteBody)) await onDelete();
   }
   return (
     <Inline>

@@ -33,7 +33,7 @@ type TypedJob = z.input<typeof jobSchema>;
 const NEW_PROJECT = {
   title: 'Installation de climatisation',
   siteAddress: EMPTY_ADDRESS,
-  outdoorTempC: '-7',
+  outdoorTempC: '',
 };
 
 const text = {

@@ -4,9 +4,8 @@ import User from 'lucide-react-native/icons/user';
 import type { ReactElement } from 'react';
 import { addressOnOneLine } from '@/domain/address';
 import type { ProjectStatus } from '@/domain/project';
+import { measured } from '@/domain/sizingText';
 import { watts } from '@/features/heatLoss/watts';
-import { formatNumber } from '@/i18n/format';
-import { inEachLanguage } from '@/i18n/message';
 import { money } from '@/i18n/money';
 import {
   getProjectTotals,
@@ -94,9 +93,7 @@ export function OverviewTab({
             },
             {
               label: text.outdoors,
-              value: inEachLanguage((language) =>
-                formatNumber(project.outdoorTempC, language, 1, '°C'),
-              ),
+              value: totals.winterC === null ? '—' : measured(totals.winterC, '°C', 1),
               onPress: onEdit,
             },
           ]}

@@ -5,8 +5,8 @@ export const projectText = {
   title: { en: 'Project title', fr: 'Intitulé du chantier' },
   outdoor: { en: 'Outdoor temperature', fr: 'Température extérieure de base' },
   outdoorHint: {
-    en: 'The site’s winter design temperature. Every heat loss depends on it.',
-    fr: 'Celle du lieu en hiver. Toutes les déperditions en dépendent.',
+    en: 'Left empty, it follows the postcode and the altitude.',
+    fr: 'Si vide, elle suit le code postal et l’altitude.',
   },
   site: { en: 'Site', fr: 'Lieu des travaux' },
 };

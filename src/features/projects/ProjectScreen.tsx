@@ -75,7 +75,7 @@ function EditSheet({ project, onClose }: { project: Project; onClose: () => void
 
 function SiteFile({ project, customer }: ProjectFile): ReactElement {
   const ctx = useServices();
-  const { ask } = useOverlays();
+  const { confirmDelete } = useOverlays();
   const leave = useLeaveDeleted();
   const [editing, setEditing] = useState(false);
   const { tab } = useLocalSearchParams<{ tab?: string }>();
@@ -84,15 +84,7 @@ function SiteFile({ project, customer }: ProjectFile): ReactElement {
 
   async function remove(): Promise<void> {
     await requireProjectDeletable(ctx, id);
-    if (
-      !(await ask({
-        title: text.deleteTitle,
-        body: text.deleteBody,
-        confirm: common.delete,
-        destructive: true,
-      }))
-    )
-      return;
+    if (!(await confirmDelete(text.deleteTitle, text.deleteBody))) return;
     await deleteProject(ctx, id);
     leave();
   }

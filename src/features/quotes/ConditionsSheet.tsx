@@ -4,7 +4,7 @@ import { SIGNING_PLACES } from '@/domain/quote';
 import { conditionsSchema, SUBSIDIES } from '@/domain/quoteConditions';
 import { common } from '@/i18n/common';
 import { formatForField, formatMoneyForField } from '@/i18n/format';
-import { ChoiceField } from '@/ui/form/choiceFields';
+import { CheckField, ChoiceField } from '@/ui/form/choiceFields';
 import { Form } from '@/ui/form/Form';
 import { SubmitButton } from '@/ui/form/SubmitButton';
 import { NumberField, TextField } from '@/ui/form/TextField';
@@ -34,6 +34,7 @@ const text = {
     en: 'Estimated quantity, sorting and removal, and their cost.',
     fr: 'Quantité estimée, tri et enlèvement, et leur coût.',
   },
+  note: { en: 'Attach the sizing note', fr: 'Joindre la note de dimensionnement' },
   order: { en: 'Customer’s order number', fr: 'N° de commande du client' },
 };
 
@@ -47,7 +48,7 @@ export function ConditionsSheet({
   onClose: () => void;
 }): ReactElement {
   const language = useLanguage();
-  const { discountHt, deposit, subsidies, place, waste, orderNo } = draft.content;
+  const { discountHt, deposit, subsidies, place, waste, orderNo, withSizingNote } = draft.content;
   const typed = (amount?: Cents): string => formatMoneyForField(amount || null, language);
   const subsidy = (name: string): string =>
     typed(subsidies.find(({ label }) => label === name)?.amount);
@@ -63,6 +64,7 @@ export function ConditionsSheet({
         place,
         waste,
         orderNo,
+        withSizingNote,
       }}
       onValidChange={draft.update}
       onSubmit={onClose}
@@ -88,6 +90,7 @@ export function ConditionsSheet({
               label={text.place}
               options={SIGNING_PLACES.map((value) => ({ value, label: text[value] }))}
             />
+            <CheckField name="withSizingNote" label={text.note} />
             <TextField name="waste" label={text.waste} hint={text.wasteHint} multiline />
           </>
         )}

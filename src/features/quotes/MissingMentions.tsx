@@ -13,7 +13,7 @@ import { Text } from '@/ui/Text';
 const text = {
   title: (count: number): Message => ({
     en: `Mandatory mentions missing: ${count}`,
-    fr: `Mentions obligatoires manquantes : ${count}`,
+    fr: `Mentions manquantes : ${count}`,
   }),
   hint: {
     en: 'The law asks for these. You can still go on without them.',

@@ -34,7 +34,7 @@ export function useQuoteActions(
   flush?: () => Promise<void>,
 ): QuoteActions {
   const ctx = useServices();
-  const { ask } = useOverlays();
+  const { ask, confirmDelete } = useOverlays();
   const leave = useLeaveDeleted();
   const confirmPrices = useConfirmPrices(id);
   const saved = (action: Action) => async (): Promise<void> => {
@@ -67,15 +67,7 @@ export function useQuoteActions(
       await recordWithdrawal(ctx, id);
   }
   const remove = saved(async () => {
-    if (
-      !(await ask({
-        title: text.deleteTitle,
-        body: text.deleteBody,
-        confirm: common.delete,
-        destructive: true,
-      }))
-    )
-      return;
+    if (!(await confirmDelete(text.deleteTitle, text.deleteBody))) return;
     await deleteDraft(ctx, id);
     leave();
   });

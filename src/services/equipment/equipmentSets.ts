@@ -4,33 +4,11 @@ import { modelLine } from '@/domain/modelLine';
 import { Refusal } from '@/domain/refusal';
 import { getCatalogue } from '../catalogue/catalogue';
 import { now, transact, type Context } from '../context';
-import { fromJson, toJson } from '../db/columns';
+import { toJson } from '../db/columns';
 import { found } from '../found';
 import { requireLicence } from '../licence/licence';
 import { addToQuote } from '../quotes/addToQuote';
-
-export interface StoredSet {
-  id: string;
-  projectId: string;
-  set: EquipmentSet;
-}
-
-export async function listSets(ctx: Context, projectId: string): Promise<StoredSet[]> {
-  const rows = await ctx.db
-    .selectFrom('equipmentSets')
-    .selectAll()
-    .where('projectId', '=', projectId)
-    .orderBy('createdAt')
-    .execute();
-  return rows.map(({ id, content }) => ({ id, projectId, set: fromJson(content) }));
-}
-
-export async function getSet(ctx: Context, id: string): Promise<StoredSet> {
-  const { projectId, content } = found(
-    await ctx.db.selectFrom('equipmentSets').selectAll().where('id', '=', id).executeTakeFirst(),
-  );
-  return { id, projectId, set: fromJson(content) };
-}
+import { getSet } from './storedSets';
 
 /** Refuses a change that goes beyond the licence. */
 export async function requireSetAllowed(

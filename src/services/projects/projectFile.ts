@@ -10,7 +10,7 @@ import type { Context } from '../context';
 import { getCustomer } from '../customers/customers';
 import { fromJson } from '../db/columns';
 import { amountDue } from '../invoices/balances';
-import { listRooms } from '../rooms/rooms';
+import { getStudy } from '../rooms/rooms';
 import { getProject } from './projects';
 
 export interface ProjectFile {
@@ -26,6 +26,7 @@ export async function getProjectFile(ctx: Context, id: string): Promise<ProjectF
 /** Amounts are with tax. */
 export interface ProjectTotals {
   lossW: number;
+  winterC: number | null;
   quoteCount: number;
   /** Drafts and sent quotes. */
   pending: Cents;
@@ -49,8 +50,10 @@ export async function getProjectTotals(ctx: Context, id: string): Promise<Projec
     .execute();
   const quoted = (...statuses: QuoteStatus[]): Cents =>
     sum(quotes.filter(({ status }) => statuses.includes(status)).map(({ totalTtc }) => totalTtc));
+  const { rooms, winterC } = await getStudy(ctx, id);
   return {
-    lossW: totalLossW(await listRooms(ctx, id)),
+    lossW: totalLossW(rooms),
+    winterC,
     quoteCount: quotes.length,
     pending: quoted('draft', 'sent'),
     signed: quoted('signed'),

@@ -8,6 +8,7 @@ import { fromJson, toJson } from '../db/columns';
 import { pdfFile, renderPdf, type DocumentFile } from '../pdf';
 import type { Bytes } from '../ports';
 import { getParties } from '../projects/parties';
+import { getSizingNote } from '../rooms/sizingNote';
 import { getQuote } from './quotes';
 
 export interface QuoteCopy {
@@ -19,7 +20,8 @@ export interface QuoteCopy {
 
 /** The quote as it would print now. */
 export async function freezeQuote(ctx: Context, quote: Quote): Promise<FrozenQuote> {
-  return frozenQuote(quote, await getParties(ctx, quote.projectId));
+  const sizing = quote.content.withSizingNote ? await getSizingNote(ctx, quote.projectId) : null;
+  return frozenQuote(quote, await getParties(ctx, quote.projectId), sizing);
 }
 
 export async function storeCopy(

@@ -84,6 +84,7 @@ export async function newContent(ctx: Context, projectId: string): Promise<Quote
     place: customer.type === 'person' ? 'home' : 'premises',
     waste: '',
     orderNo: '',
+    withSizingNote: false,
   };
 }
 

@@ -15,7 +15,7 @@ export const projectsSchema = [
     customerId TEXT NOT NULL REFERENCES customers ON DELETE CASCADE,
     title TEXT NOT NULL,
     siteAddress TEXT NOT NULL,
-    outdoorTempC REAL NOT NULL,
+    outdoorTempC REAL,
     status TEXT NOT NULL,
     searchText TEXT NOT NULL,
     installedAt TEXT,

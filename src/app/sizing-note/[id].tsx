@@ -1,0 +1,1 @@
+export { SizingNoteScreen as default } from '@/features/heatLoss/SizingNoteScreen';

@@ -1,0 +1,61 @@
+import type { CatalogueModel } from './catalogueModel';
+import { numberField, optional } from './fields';
+import { compact } from './search';
+
+/** Global warming potentials, as reported for Regulation (EU) 2024/573. */
+const GWP: Record<string, number> = {
+  r32: 675,
+  r410a: 2088,
+  r407c: 1774,
+  r134a: 1430,
+  r290: 0.02,
+  r744: 1,
+};
+const R32 = { freeBelowKg: 1.84, lowerFlammableKgM3: 0.307 };
+const HEIGHT_M: Partial<Record<CatalogueModel['type'], number>> = {
+  wall: 1.8,
+  cassette: 2.2,
+  ducted: 2.2,
+};
+const FLOOR_HEIGHT_M = 0.6;
+
+export const pipeLengthField = optional(numberField({ decimals: 1, above: 0, max: 200 }), null);
+
+export interface Charge {
+  extraKg: number;
+  totalKg: number;
+  tCo2e: number | null;
+}
+
+/** Null when the catalogue lacks a figure that this length of pipe needs. */
+export function chargeOf(
+  { chargeKg, prechargedLengthM, extraChargeGPerM, refrigerant }: CatalogueModel,
+  pipeM: number,
+): Charge | null {
+  const beyondM =
+    pipeM === 0 ? 0 : prechargedLengthM === null ? null : Math.max(0, pipeM - prechargedLengthM);
+  if (chargeKg === null || beyondM === null || (beyondM > 0 && extraChargeGPerM === null))
+    return null;
+  const extraG = beyondM * (extraChargeGPerM ?? 0);
+  const totalKg = Math.round(chargeKg * 1000 + extraG) / 1000;
+  const gwp = GWP[compact(refrigerant ?? '')];
+  return {
+    extraKg: extraG / 1000,
+    totalKg,
+    tCo2e: gwp === undefined ? null : (totalKg * gwp) / 1000,
+  };
+}
+
+/** The least floor area of a room with this indoor unit, or null where R32's rule sets none. */
+export function leastAreaM2(
+  outdoor: CatalogueModel,
+  indoor: CatalogueModel,
+  totalKg: number,
+): number | null {
+  if (compact(outdoor.refrigerant ?? '') !== 'r32' || totalKg < R32.freeBelowKg) return null;
+  return (
+    (totalKg /
+      (2.5 * R32.lowerFlammableKgM3 ** 1.25 * (HEIGHT_M[indoor.type] ?? FLOOR_HEIGHT_M))) **
+    2
+  );
+}
