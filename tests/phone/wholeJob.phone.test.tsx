@@ -38,7 +38,10 @@ test('the whole job, through the real router', async () => {
     await press('Save');
     await closed();
   }
-  await screen.findByText(/^3588\sW$/, {}, patient);
+  await waitFor(
+    () => expect(screen.getByTestId('total-loss')).toHaveTextContent(/^3588\sW$/),
+    patient,
+  );
   await press('Choose equipment');
   await press(/Daikin/);
   await pick('3MXM52A8');
