@@ -48,9 +48,10 @@ export function EquipmentTab({ projectId }: { projectId: string }): ReactElement
               ))}
             </Plate>
           )}
-          <Proposals projectId={projectId} />
-          <Text colour="muted">{sets.length > 0 ? text.another : text.start}</Text>
-          <BrandList catalogue={catalogue} onPick={pickBrand} />
+          <Proposals projectId={projectId}>
+            <Text colour="muted">{sets.length > 0 ? text.another : text.start}</Text>
+            <BrandList catalogue={catalogue} onPick={pickBrand} />
+          </Proposals>
           {brand && (
             <OutdoorPicker
               brand={brand}

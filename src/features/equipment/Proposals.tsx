@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { useState, type ReactElement } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { TYPE_NAMES } from '@/domain/modelLine';
 import { measured, named } from '@/domain/sizingText';
@@ -11,6 +11,7 @@ import { getStudy, saveNeed } from '@/services/rooms/rooms';
 import { Button } from '@/ui/Button';
 import { Choice } from '@/ui/Choice';
 import { Column, Inline } from '@/ui/layout';
+import { Loaded } from '@/ui/Loaded';
 import { Notice } from '@/ui/Notice';
 import { Plate } from '@/ui/Plate';
 import { Select } from '@/ui/Select';
@@ -78,11 +79,19 @@ function Card({
   );
 }
 
-export function Proposals({ projectId }: { projectId: string }): ReactElement {
+/** `children` come under the proposals and wait for them, so that nothing moves under a finger. */
+export function Proposals({
+  projectId,
+  children,
+}: {
+  projectId: string;
+  children: ReactNode;
+}): ReactElement {
   const ctx = useServices();
   const [unitType, setUnitType] = useState<(typeof UNIT_TYPES)[number]>('wall');
   const need = useQuery(getStudy, projectId).data?.need ?? null;
-  const { proposals = [], why } = useQuery(getProposals, projectId, unitType).data ?? {};
+  const query = useQuery(getProposals, projectId, unitType);
+  const { proposals = [], why } = query.data ?? {};
   return (
     <>
       <Choice
@@ -110,6 +119,7 @@ export function Proposals({ projectId }: { projectId: string }): ReactElement {
           ))}
         </ScrollView>
       )}
+      <Loaded query={query}>{() => children}</Loaded>
     </>
   );
 }
