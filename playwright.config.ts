@@ -5,7 +5,7 @@ export default defineConfig({
   fullyParallel: true,
   workers: '100%',
   timeout: 120_000,
-  expect: { timeout: 15_000 },
+  expect: { timeout: Number(process.env.PATIENCE_MS ?? 15_000) },
   // A click can land just as late content moves its target. A test that needed a retry is listed as flaky.
   retries: 2,
   reporter: 'list',
@@ -13,7 +13,7 @@ export default defineConfig({
     locale: 'en-GB',
     timezoneId: 'Europe/Paris',
     hasTouch: true,
-    actionTimeout: 15_000,
+    actionTimeout: Number(process.env.PATIENCE_MS ?? 15_000),
     screenshot: 'only-on-failure',
     launchOptions: { executablePath: process.env.CHROMIUM_PATH },
   },

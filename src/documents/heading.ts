@@ -1,8 +1,8 @@
-import { fromByteArray } from 'base64-js';
 import type { Content } from 'pdfmake/interfaces';
 import { addressLines, addressOnOneLine, type Address } from '@/domain/address';
 import { KIND_NAMES, type FrozenDocument } from '@/domain/frozenDocument';
 import { describeRegNo } from '@/domain/identifiers';
+import { jpegUri } from '@/domain/jpegUri';
 import { formatDate } from '@/i18n/format';
 import { ACCENT, cells, stamp, TEXT_WIDTH, textLines } from './style';
 
@@ -67,7 +67,7 @@ export function heading(document: FrozenDocument, logo: Uint8Array | null): Cont
       columnGap: 16,
       columns: [
         logo
-          ? { stack: [{ image: `data:image/jpeg;base64,${fromByteArray(logo)}`, fit: [170, 54] }] }
+          ? { stack: [{ image: jpegUri(logo), fit: [170, 54] }] }
           : { text: seller.name, style: 'title', fontSize: 18, margin: [0, 6, 0, 0] },
         {
           width: 'auto',

@@ -1,11 +1,11 @@
-import type { Content, TableCell } from 'pdfmake/interfaces';
+import type { Content } from 'pdfmake/interfaces';
 import type { Seller } from '@/domain/frozenDocument';
 import type { SizingNote } from '@/domain/sizingText';
 import { formatNumber } from '@/i18n/format';
 import type { LoadFont } from './fonts';
 import { footerOf } from './heading';
 import { render } from './render';
-import { ACCENT, cells, rowsLayout, stamp, textLines } from './style';
+import { ACCENT, cells, figuresTable, stamp, textLines } from './style';
 
 const TITLE = 'Note de dimensionnement';
 const BAR_WIDTH = 300;
@@ -45,19 +45,6 @@ export function sizingPages(
   { assumptions, rooms, charts, equipment }: SizingNote,
   newPage: boolean,
 ): Content[] {
-  const align = (column: number): 'left' | 'right' => (column ? 'right' : 'left');
-  const header = [
-    'Pièce',
-    'Surface',
-    'Intérieur',
-    'Méthode',
-    'Déperditions',
-    'W/m²',
-    'Froid estimé',
-  ].map((title, column): TableCell => ({ ...stamp(title), alignment: align(column) }));
-  const body = rooms.map((row) =>
-    row.map((text, column): TableCell => ({ text, alignment: align(column) })),
-  );
   return [
     {
       text: TITLE.toUpperCase(),
@@ -66,14 +53,10 @@ export function sizingPages(
       pageBreak: newPage ? 'before' : undefined,
     },
     cells(assumptions.map(([label, value]) => [stamp(label), { text: value }])),
-    {
-      layout: rowsLayout,
-      table: {
-        headerRows: 1,
-        widths: ['*', ...header.slice(1).map(() => 'auto')],
-        body: [header, ...body],
-      },
-    },
+    figuresTable(
+      ['Pièce', 'Surface', 'Intérieur', 'Méthode', 'Déperditions', 'W/m²', 'Froid estimé'],
+      rooms,
+    ),
     ...charts.map(chart),
     ...equipment.flatMap(({ title, lines }) => [part(title), textLines(lines)]),
     { text: CAVEAT, style: 'small', margin: [0, 12, 0, 0] },

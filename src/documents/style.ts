@@ -53,3 +53,19 @@ export function cells(row: Content[], widths: (string | number)[] = row.map(() =
     margin: [0, 0, 0, 10],
   };
 }
+
+/** Names in the first column, figures in the others. */
+export function figuresTable(titles: readonly string[], rows: readonly string[][]): Content {
+  const align = (column: number): 'left' | 'right' => (column ? 'right' : 'left');
+  return {
+    layout: rowsLayout,
+    table: {
+      headerRows: 1,
+      widths: ['*', ...titles.slice(1).map(() => 'auto')],
+      body: [
+        titles.map((text, column) => ({ text, style: 'stamp', alignment: align(column) })),
+        ...rows.map((row) => row.map((text, column) => ({ text, alignment: align(column) }))),
+      ],
+    },
+  };
+}

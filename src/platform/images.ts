@@ -6,16 +6,16 @@ import {
   launchImageLibraryAsync,
   requestCameraPermissionsAsync,
 } from 'expo-image-picker';
-import type { Bytes, Images } from '@/services/ports';
+import type { Bytes, Images, Jpeg } from '@/services/ports';
 import { readUri } from './readUri';
 
-async function convert(uri: string, maxPx: number, format: SaveFormat): Promise<Bytes> {
+async function convert(uri: string, maxPx: number, format: SaveFormat): Promise<Jpeg> {
   const context = ImageManipulator.manipulate(uri, { maxWidth: maxPx, maxHeight: maxPx });
   const image = await context.renderAsync();
-  const saved = await image.saveAsync({ format, compress: 0.9 });
+  const saved = await image.saveAsync({ format, compress: 0.8 });
   image.release();
   context.release();
-  return readUri(saved.uri);
+  return { ...saved, bytes: await readUri(saved.uri) };
 }
 
 /** Saving as JPEG turns transparency black, and only on web can the manipulator paint a ground. */
@@ -32,14 +32,20 @@ function onWhite(png: Bytes): Uint8Array {
 }
 
 export const images: Images = {
-  async pick(source) {
+  async pick(source, many) {
     if (source === 'camera' && !(await requestCameraPermissionsAsync()).granted) return 'denied';
-    const launch = source === 'camera' ? launchCameraAsync : launchImageLibraryAsync;
-    const { assets } = await launch({ mediaTypes: 'images' });
-    return assets?.map(({ uri }) => uri) ?? [];
+    const { assets } = await (source === 'camera'
+      ? launchCameraAsync({ mediaTypes: 'images' })
+      : launchImageLibraryAsync({ mediaTypes: 'images', allowsMultipleSelection: many }));
+    return (
+      assets?.map(({ uri, mimeType }) => ({ uri, opaque: /jpe?g|hei[cf]/.test(mimeType ?? '') })) ??
+      []
+    );
   },
-  async toJpeg(uri, maxPx) {
-    const flat = onWhite(await convert(uri, maxPx, SaveFormat.PNG));
+  // Only pixels are saved again, which is what drops the location.
+  async toJpeg({ uri, opaque }, maxPx) {
+    if (opaque) return convert(uri, maxPx, SaveFormat.JPEG);
+    const flat = onWhite((await convert(uri, maxPx, SaveFormat.PNG)).bytes);
     return convert(`data:image/png;base64,${fromByteArray(flat)}`, maxPx, SaveFormat.JPEG);
   },
 };

@@ -5,6 +5,7 @@ import { clock } from './clock.node';
 import { contacts } from './contacts.web';
 import { createDatabases } from './databases.node';
 import { createFilePicker } from './filePicker.node';
+import { createFiles } from './files.node';
 import { fonts } from './fonts.node';
 import { hashing } from './hashing.node';
 import { images } from './images.node';
@@ -19,6 +20,7 @@ export function createPorts(folder: string, catalogueUrl: string | null = null):
     contacts,
     databases: createDatabases(folder),
     filePicker: createFilePicker(null),
+    files: createFiles(folder),
     fonts,
     hashing,
     images,

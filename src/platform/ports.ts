@@ -4,6 +4,7 @@ import { clock } from './clock';
 import { contacts } from './contacts';
 import { databases } from './databases';
 import { filePicker } from './filePicker';
+import { files } from './files';
 import { fonts } from './fonts';
 import { hashing } from './hashing';
 import { images } from './images';
@@ -17,6 +18,7 @@ export const ports: Ports = {
   contacts,
   databases,
   filePicker,
+  files,
   fonts,
   hashing,
   images,

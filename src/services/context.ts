@@ -1,10 +1,12 @@
 import { localDate, type IsoDate, type IsoInstant } from '@/domain/dates';
 import type { Db } from './db/schema';
+import type { Storage } from './db/slots';
 import type { Ports } from './ports';
 
 /** The first argument of every service. */
 export interface Context extends Ports {
   db: Db;
+  storage: Storage;
   /** Tells the screens that stored data changed. Each committed write calls `notify`. */
   changes: Changes;
 }

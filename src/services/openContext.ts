@@ -2,16 +2,26 @@ import { Changes, type Context } from './context';
 import { createDb } from './db/createDb';
 import { migrate } from './db/migrate';
 import { MIGRATIONS } from './db/schema';
+import { readSlots, type Slot } from './db/slots';
 import type { Ports } from './ports';
 
-export async function openContext(ports: Ports): Promise<Context> {
-  const connection = await ports.databases.open('records');
+/** Opens the records in use, or another slot's. */
+export async function openContext(ports: Ports, slot?: Slot): Promise<Context> {
+  const name = slot ?? (await readSlots(ports)).current;
+  const storage = { slot: name, connection: await ports.databases.open(name) };
   try {
-    await migrate(connection, MIGRATIONS);
+    await migrate(storage.connection, MIGRATIONS);
   } catch (error) {
-    await connection.close();
+    await storage.connection.close();
     throw error;
   }
   const changes = new Changes();
-  return { ...ports, changes, db: createDb(connection, () => changes.notify()) };
+  const db = createDb(
+    {
+      execute: (sql, params) => storage.connection.execute(sql, params),
+      close: () => storage.connection.close(),
+    },
+    () => changes.notify(),
+  );
+  return { ...ports, changes, storage, db };
 }

@@ -59,11 +59,37 @@ export interface Contacts {
   pick(): Promise<PickedContact | 'cancelled' | 'denied' | 'unavailable'>;
 }
 
+export type PictureSource = 'camera' | 'library';
+
+export interface Picture {
+  uri: string;
+  /** Its format has no transparency. */
+  opaque: boolean;
+}
+
+export interface Jpeg {
+  /** A temporary copy. */
+  uri: string;
+  bytes: Bytes;
+  width: number;
+  height: number;
+}
+
 export interface Images {
-  /** Gives the addresses of the chosen pictures, none if the user cancels. */
-  pick(source: 'camera' | 'library'): Promise<string[] | 'denied'>;
+  /** None if the user cancels. */
+  pick(source: PictureSource, many: boolean): Promise<Picture[] | 'denied'>;
   /** Upright, on white, with no metadata, and no side longer than `maxPx`. */
-  toJpeg(uri: string, maxPx: number): Promise<Bytes>;
+  toJpeg(picture: Picture, maxPx: number): Promise<Jpeg>;
+}
+
+/** The app's own storage, in flat folders. */
+export interface Files {
+  write(folder: string, name: string, bytes: Bytes): Promise<void>;
+  read(folder: string, name: string): Promise<Bytes>;
+  /** For showing it. It lasts only as long as the app runs. */
+  uri(folder: string, name: string): Promise<string>;
+  remove(folder: string, name: string): Promise<void>;
+  clear(folder: string): Promise<void>;
 }
 
 /** The server of catalogue files, and the only one that the app ever calls. */
@@ -89,6 +115,7 @@ export interface Ports {
   contacts: Contacts;
   databases: Databases;
   filePicker: FilePicker;
+  files: Files;
   fonts: Fonts;
   hashing: Hashing;
   images: Images;

@@ -17,7 +17,10 @@ interface ButtonProps {
   variant?: keyof typeof inks;
   icon?: Glyph;
   disabled?: boolean;
+  /** An equal share of its row. */
   fill?: boolean;
+  /** Its own width, and a share of what is left: for a row that wraps. */
+  grow?: boolean;
 }
 
 export function Button({
@@ -27,6 +30,7 @@ export function Button({
   icon,
   disabled,
   fill,
+  grow,
 }: ButtonProps): ReactElement {
   const styles = useStyles();
   const colours = useColours();
@@ -44,6 +48,7 @@ export function Button({
         styles.button,
         styles[variant],
         fill && styles.fill,
+        grow && styles.grow,
         disabled && styles.disabled,
         pressed && styles.pressed,
       ]}
@@ -109,6 +114,7 @@ const useStyles = themed((colours) => ({
   disabled: { backgroundColor: colours.pressed, borderColor: colours.rule },
   pressed: { opacity: 0.7 },
   fill: { flex: 1, minWidth: 0 },
+  grow: { flexGrow: 1, maxWidth: '100%' },
   label: { flexShrink: 1 },
   icon: { width: size.target, height: size.target, alignItems: 'center', justifyContent: 'center' },
   faded: { opacity: 0.4 },

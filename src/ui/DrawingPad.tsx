@@ -1,9 +1,11 @@
-import { getStroke } from 'perfect-freehand';
 import { useRef, useState, type ReactElement } from 'react';
-import { Platform, View, type GestureResponderEvent, type ViewStyle } from 'react-native';
+import { View, type GestureResponderEvent } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
+import type { Point } from '@/domain/geometry';
 import type { Drawing } from '@/domain/signature';
 import type { Label } from '@/i18n/message';
+import { strokeOutline } from './canvas/stroke';
+import { OWN_TOUCHES } from './canvas/TouchSurface';
 import { useT } from './language';
 import { themed, useColours } from './theme';
 
@@ -12,12 +14,7 @@ export const BLANK_DRAWING: Drawing = { width: 0, height: 0, paths: [] };
 /** A shorter stroke on a blank pad is a stray touch. */
 const MIN_POINTS = 3;
 
-type Point = [x: number, y: number];
-
-function outline(points: Point[]): string {
-  const corners = getStroke(points, { size: 3.5, thinning: 0.5, last: true });
-  return `M${corners.map(([x, y]) => `${x.toFixed(1)} ${y.toFixed(1)}`).join('L')}Z`;
-}
+const outline = (points: Point[]): string => strokeOutline(points, 3.5, 0.5);
 
 interface Props {
   label: Label;
@@ -37,10 +34,10 @@ export function DrawingPad({ label, height, value, onChange }: Props): ReactElem
 
   function extend({ nativeEvent }: GestureResponderEvent): void {
     const within = (at: number, end: number): number => Math.min(Math.max(at, 0), end);
-    points.current.push([
-      within(nativeEvent.locationX, width.current),
-      within(nativeEvent.locationY, height),
-    ]);
+    points.current.push({
+      x: within(nativeEvent.locationX, width.current),
+      y: within(nativeEvent.locationY, height),
+    });
     setStroke(outline(points.current));
   }
 
@@ -62,11 +59,7 @@ export function DrawingPad({ label, height, value, onChange }: Props): ReactElem
       accessible
       role="img"
       aria-label={t(label)}
-      style={[
-        styles.pad,
-        { height },
-        Platform.OS === 'web' && ({ touchAction: 'none', userSelect: 'none' } as ViewStyle),
-      ]}
+      style={[styles.pad, { height }, OWN_TOUCHES]}
       onLayout={({ nativeEvent }) => void (width.current = nativeEvent.layout.width)}
       onStartShouldSetResponder={() => true}
       onResponderTerminationRequest={() => false}

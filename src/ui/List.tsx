@@ -13,6 +13,8 @@ interface Props<Item> {
   /** Rows redraw when their item changes, or this: pass what else they show, such as the selection. */
   extraData?: unknown;
   columns?: number;
+  /** An estimate. */
+  rowHeight?: number;
   onEndReached?: () => void;
 }
 
@@ -26,6 +28,7 @@ export function List<Item>({
   footer,
   extraData,
   columns,
+  rowHeight = 60,
   onEndReached,
 }: Props<Item>): ReactElement {
   return (
@@ -41,7 +44,7 @@ export function List<Item>({
       extraData={extraData}
       numColumns={columns}
       onEndReached={onEndReached}
-      estimatedItemSize={60}
+      estimatedItemSize={rowHeight}
       recycleItems={false}
       keyboardShouldPersistTaps="handled"
     />

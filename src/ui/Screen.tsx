@@ -19,7 +19,7 @@ interface Props extends BodyProps {
   subtitle?: Label;
   /** False on the sections, which the tab bar or the sidebar leads to. */
   back?: boolean;
-  /** Two at most: the rest go in an ActionMenu. */
+  /** Three at most: the rest go in an ActionMenu. */
   actions?: readonly IconAction[];
 }
 

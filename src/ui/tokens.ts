@@ -97,3 +97,12 @@ export const typeScale = {
     textTransform: 'uppercase',
   },
 } as const;
+
+/** The sketch pad's inks, which end up in pictures and so follow no theme. */
+export const pens = {
+  black: '#14181C',
+  red: '#E02418',
+  blue: '#1560D4',
+  green: '#12873A',
+  white: '#FFFFFF',
+};

@@ -2,6 +2,7 @@
 import { createInterface } from 'node:readline';
 import { z } from 'zod';
 import { Refusal } from '@/domain/refusal';
+import { ductsJob } from './ducts';
 import { equipmentJob } from './equipment';
 import { amountJob, totalsJob } from './money';
 import { priceListJob } from './priceList';
@@ -13,6 +14,7 @@ const jobs: Record<string, (input: unknown) => object | Promise<object>> = {
   room: roomJob,
   totals: totalsJob,
   equipment: equipmentJob,
+  ducts: ductsJob,
 };
 
 const requestSchema = z.object({ job: z.enum(Object.keys(jobs)), input: z.unknown() });

@@ -20,6 +20,7 @@ import {
   requireCustomerDeletable,
 } from '@/services/customers/customers';
 import { listProjects } from '@/services/projects/projectList';
+import { Body } from '@/ui/Body';
 import { Button } from '@/ui/Button';
 import { Loaded } from '@/ui/Loaded';
 import { useOverlays } from '@/ui/overlays';
@@ -27,9 +28,13 @@ import { Plate } from '@/ui/Plate';
 import { Row } from '@/ui/Row';
 import { Screen } from '@/ui/Screen';
 import { useServices } from '@/ui/services';
+import { TabStrip } from '@/ui/TabStrip';
 import { Text } from '@/ui/Text';
 import { useLeaveDeleted } from '@/ui/useLeaveDeleted';
 import { useQuery } from '@/ui/useQuery';
+import { MediaGrid } from '../media/MediaGrid';
+import { mediaText } from '../media/text';
+import { History, historyTitle } from '../projects/HistoryTab';
 import { customerText } from './CustomerFields';
 import { CustomerSheet } from './CustomerSheet';
 
@@ -45,38 +50,34 @@ const text = {
   newProject: { en: 'New project', fr: 'Nouveau chantier' },
   deleteTitle: { en: 'Delete this customer?', fr: 'Supprimer ce client ?' },
   deleteBody: {
-    en: 'Their projects and quotes go too.',
-    fr: 'Ses chantiers et ses devis seront supprimés aussi.',
+    en: 'Their projects, photos and quotes go too.',
+    fr: 'Ses chantiers, ses photos et ses devis seront supprimés aussi.',
   },
 };
 
-function CustomerFile({ customer }: { customer: Customer }): ReactElement {
-  const ctx = useServices();
-  const { confirmDelete } = useOverlays();
-  const leave = useLeaveDeleted();
-  const [editing, setEditing] = useState(false);
-  const { id, type, name, phone, email, billingAddress, regNo, notes } = customer;
+const TABS = [
+  { value: 'details', label: { en: 'Details', fr: 'Fiche' } },
+  { value: 'media', label: mediaText.title },
+  { value: 'history', label: historyTitle },
+] as const;
+
+function Details({
+  customer,
+  onEdit,
+}: {
+  customer: Customer;
+  onEdit: () => void;
+}): ReactElement | null {
+  const { id, phone, email, billingAddress, notes } = customer;
   const projects = useQuery(listProjects, { customerId: id }).data;
+  if (!projects) return null;
   const sites = [
-    ...new Set(projects?.map(({ siteAddress }) => addressOnOneLine(siteAddress))),
+    ...new Set(projects.map(({ siteAddress }) => addressOnOneLine(siteAddress))),
   ].filter(Boolean);
   const dialled = phone.replace('(0)', '').replace(/[^\d+]/g, '');
 
-  async function remove(): Promise<void> {
-    await requireCustomerDeletable(ctx, id);
-    if (!(await confirmDelete(text.deleteTitle, text.deleteBody))) return;
-    await deleteCustomer(ctx, id);
-    leave();
-  }
-
   return (
-    <Screen
-      title={name}
-      subtitle={dotted(customerText[type], regNo && describeRegNo(regNo))}
-      actions={[
-        { label: common.edit, icon: Pencil, onPress: () => setEditing(true) },
-        { label: common.delete, icon: Trash, onPress: remove },
-      ]}
+    <Body
       footer={
         <Button
           label={text.newProject}
@@ -112,18 +113,16 @@ function CustomerFile({ customer }: { customer: Customer }): ReactElement {
           icon={MapPin}
           title={addressOnOneLine(billingAddress) || text.noAddress}
           subtitle={text.billing}
-          onPress={() => setEditing(true)}
+          onPress={onEdit}
         />
       </Plate>
-      {projects && (
-        <Plate title={text.projects} flush>
-          {projects.length === 0 ? (
-            <NoProjects />
-          ) : (
-            projects.map((project) => <ProjectRow key={project.id} project={project} />)
-          )}
-        </Plate>
-      )}
+      <Plate title={text.projects} flush>
+        {projects.length === 0 ? (
+          <NoProjects />
+        ) : (
+          projects.map((project) => <ProjectRow key={project.id} project={project} />)
+        )}
+      </Plate>
       {sites.length > 0 && (
         <Plate title={text.sites} flush>
           {sites.map((site) => (
@@ -136,6 +135,39 @@ function CustomerFile({ customer }: { customer: Customer }): ReactElement {
           <Text selectable>{notes}</Text>
         </Plate>
       )}
+    </Body>
+  );
+}
+
+function CustomerFile({ customer }: { customer: Customer }): ReactElement {
+  const ctx = useServices();
+  const { confirmDelete } = useOverlays();
+  const leave = useLeaveDeleted();
+  const [editing, setEditing] = useState(false);
+  const [tab, setTab] = useState<(typeof TABS)[number]['value']>('details');
+  const { id, type, name, regNo } = customer;
+
+  async function remove(): Promise<void> {
+    await requireCustomerDeletable(ctx, id);
+    if (!(await confirmDelete(text.deleteTitle, text.deleteBody))) return;
+    await deleteCustomer(ctx, id);
+    leave();
+  }
+
+  return (
+    <Screen
+      title={name}
+      subtitle={dotted(customerText[type], regNo && describeRegNo(regNo))}
+      actions={[
+        { label: common.edit, icon: Pencil, onPress: () => setEditing(true) },
+        { label: common.delete, icon: Trash, onPress: remove },
+      ]}
+      scroll={false}
+    >
+      <TabStrip tabs={TABS} value={tab} onChange={setTab} />
+      {tab === 'details' && <Details customer={customer} onEdit={() => setEditing(true)} />}
+      {tab === 'media' && <MediaGrid owner="customerId" id={id} />}
+      {tab === 'history' && <History owner="customerId" id={id} />}
       {editing && <CustomerSheet customer={customer} onClose={() => setEditing(false)} />}
     </Screen>
   );

@@ -30,7 +30,11 @@ import { TabStrip } from '@/ui/TabStrip';
 import { useActionMenu } from '@/ui/useActionMenu';
 import { useLeaveDeleted } from '@/ui/useLeaveDeleted';
 import { useQuery } from '@/ui/useQuery';
-import { HistoryTab } from './HistoryTab';
+import { DuctsTab } from '../ducts/DuctsTab';
+import { text as ductText } from '../ducts/text';
+import { MediaTab } from '../media/MediaTab';
+import { mediaText } from '../media/text';
+import { HistoryTab, historyTitle } from './HistoryTab';
 import { OverviewTab, stepText } from './OverviewTab';
 import { ProjectFields } from './ProjectFields';
 
@@ -38,16 +42,18 @@ const TABS = [
   { value: 'overview', label: { en: 'Overview', fr: 'Résumé' }, Tab: null },
   { value: 'rooms', label: { en: 'Rooms & heat loss', fr: 'Pièces' }, Tab: RoomsTab },
   { value: 'equipment', label: { en: 'Equipment', fr: 'Matériel' }, Tab: EquipmentTab },
+  { value: 'ducts', label: ductText.tab, Tab: DuctsTab },
+  { value: 'media', label: mediaText.title, Tab: MediaTab },
   { value: 'documents', label: { en: 'Documents', fr: 'Documents' }, Tab: ProjectDocumentsTab },
-  { value: 'history', label: { en: 'History', fr: 'Historique' }, Tab: HistoryTab },
+  { value: 'history', label: historyTitle, Tab: HistoryTab },
 ] as const;
 
 const text = {
   edit: { en: 'Edit the project', fr: 'Modifier le chantier' },
   deleteTitle: { en: 'Delete this project?', fr: 'Supprimer ce chantier ?' },
   deleteBody: {
-    en: 'Its rooms, equipment and unsigned quotes go with it.',
-    fr: 'Ses pièces, son matériel et ses devis non signés seront supprimés.',
+    en: 'Its rooms, equipment, ducts, photos and unsigned quotes go with it.',
+    fr: 'Ses pièces, son matériel, ses gaines, ses photos et ses devis non signés seront supprimés.',
   },
 };
 

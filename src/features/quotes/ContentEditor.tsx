@@ -31,8 +31,6 @@ import type { Message } from '@/i18n/message';
 import { Button, type IconAction } from '@/ui/Button';
 import { Cells } from '@/ui/Cells';
 import { EmptyState } from '@/ui/EmptyState';
-import { describeFailure } from '@/ui/failure';
-import { Notice } from '@/ui/Notice';
 import { useOverlays } from '@/ui/overlays';
 import { Plate } from '@/ui/Plate';
 import { Row } from '@/ui/Row';
@@ -40,6 +38,7 @@ import { Screen } from '@/ui/Screen';
 import { useServices } from '@/ui/services';
 import { Sheet } from '@/ui/Sheet';
 import { useActionMenu, type MenuItem } from '@/ui/useActionMenu';
+import { NotSaved } from '@/ui/useDraft';
 import { ConditionsSheet, conditionsTitle } from './ConditionsSheet';
 import { KitOffer } from './KitOffer';
 import { LineSheet } from './LineSheet';
@@ -153,11 +152,7 @@ export const ContentEditor = observer(function ContentEditor(props: Props): Reac
       actions={[...actions, action]}
       footer={
         <>
-          {draft.failure !== null && (
-            <Notice tone="bad" title={text.notSaved} text={describeFailure(draft.failure)}>
-              <Button label={common.retry} onPress={draft.flush} />
-            </Notice>
-          )}
+          <NotSaved draft={draft} />
           <AmountLine variant="title" label={totalsText.ttc} amount={totals.totalTtc} />
           {reordering ? (
             <Button label={common.done} variant="primary" onPress={() => setReordering(false)} />

@@ -43,7 +43,6 @@ export const text = {
   reorder: { en: 'Reorder the lines', fr: 'Réordonner les lignes' },
   up: { en: 'Move up', fr: 'Monter' },
   down: { en: 'Move down', fr: 'Descendre' },
-  notSaved: { en: 'Changes not saved', fr: 'Modifications non enregistrées' },
   send: { en: 'Send', fr: 'Envoyer' },
   sign: { en: 'Sign', fr: 'Faire signer' },
   markSent: { en: 'Mark sent', fr: 'Marquer comme envoyé' },

@@ -6,6 +6,8 @@ import { now, transact, type Context } from '../context';
 import { fromJson, matchesSearch, toJson } from '../db/columns';
 import type { Tables } from '../db/schema';
 import { found } from '../found';
+import { listMedia } from '../media/media';
+import { removeMediaFiles } from '../media/mediaFiles';
 
 const text = {
   invoiced: {
@@ -79,9 +81,11 @@ export async function requireCustomerDeletable(ctx: Context, id: string): Promis
 }
 
 /** Deletes the customer's projects too. */
-export function deleteCustomer(ctx: Context, id: string): Promise<void> {
-  return transact(ctx, async (tx) => {
+export async function deleteCustomer(ctx: Context, id: string): Promise<void> {
+  const media = await listMedia(ctx, 'customerId', id);
+  await transact(ctx, async (tx) => {
     await requireCustomerDeletable(tx, id);
     await tx.db.deleteFrom('customers').where('id', '=', id).execute();
   });
+  await removeMediaFiles(ctx, media);
 }

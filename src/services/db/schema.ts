@@ -8,6 +8,7 @@ import { invoicesSchema, type InvoiceTables } from './tables/invoices';
 import { projectsSchema, type ProjectTables } from './tables/projects';
 import { quotesSchema, type QuoteTables } from './tables/quotes';
 import { roomsSchema, type RoomTables } from './tables/rooms';
+import { siteSchema, type SiteTables } from './tables/site';
 import { storageSchema, type StorageTables } from './tables/storage';
 
 export type Tables = StorageTables &
@@ -17,6 +18,7 @@ export type Tables = StorageTables &
   ProjectTables &
   RoomTables &
   EquipmentTables &
+  SiteTables &
   QuoteTables &
   InvoiceTables;
 
@@ -30,6 +32,7 @@ const baseline: Migration = [
   ...projectsSchema,
   ...roomsSchema,
   ...equipmentSchema,
+  ...siteSchema,
   ...quotesSchema,
   ...invoicesSchema,
 ];

@@ -64,17 +64,19 @@ export async function getProjectTotals(ctx: Context, id: string): Promise<Projec
   };
 }
 
-/** Newest first. */
+/** Newest first: a project's, or that of all a customer's projects. */
 export async function listHistory(
   ctx: Context,
-  projectId: string,
-): Promise<{ id: string; at: IsoInstant; text: Message }[]> {
+  owner: 'projectId' | 'customerId',
+  id: string,
+): Promise<{ id: string; at: IsoInstant; text: Message; title: string }[]> {
   const rows = await ctx.db
     .selectFrom('history')
-    .select(['id', 'at', 'text'])
-    .where('projectId', '=', projectId)
+    .innerJoin('projects', 'projects.id', 'projectId')
+    .select(['history.id', 'at', 'text', 'title'])
+    .where(owner, '=', id)
     .orderBy('at', 'desc')
-    .orderBy(sql`rowid`, 'desc')
+    .orderBy(sql`history.rowid`, 'desc')
     .execute();
   return rows.map((row) => ({ ...row, text: fromJson(row.text) }));
 }

@@ -3,6 +3,8 @@ import type { ProjectDetails } from '@/domain/project';
 import { Refusal } from '@/domain/refusal';
 import { now, transact, type Context } from '../context';
 import { createCustomer } from '../customers/customers';
+import { listMedia } from '../media/media';
+import { removeMediaFiles } from '../media/mediaFiles';
 import { createProject, recordEvent } from './projects';
 
 const text = {
@@ -61,9 +63,11 @@ export async function requireProjectDeletable(ctx: Context, id: string): Promise
   if (signed ?? invoice) throw new Refusal(text.signed);
 }
 
-export function deleteProject(ctx: Context, id: string): Promise<void> {
-  return transact(ctx, async (tx) => {
+export async function deleteProject(ctx: Context, id: string): Promise<void> {
+  const media = await listMedia(ctx, 'projectId', id);
+  await transact(ctx, async (tx) => {
     await requireProjectDeletable(tx, id);
     await tx.db.deleteFrom('projects').where('id', '=', id).execute();
   });
+  await removeMediaFiles(ctx, media);
 }

@@ -47,7 +47,7 @@ test('closing and reopening keep the status that the quotes give, and the histor
   expect(await listProjects(ctx, { activeOnly: true })).toEqual([]);
   await moveProject(ctx, projectId, 'reopened');
   expect((await getProject(ctx, projectId)).status).toBe('won');
-  expect((await listHistory(ctx, projectId)).map(({ text }) => text.en)).toEqual([
+  expect((await listHistory(ctx, 'projectId', projectId)).map(({ text }) => text.en)).toEqual([
     'Project reopened',
     'Project closed',
     'Invoice F-2027-0001 issued',

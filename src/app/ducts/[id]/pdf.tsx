@@ -1,0 +1,1 @@
+export { NetworkPdfScreen as default } from '@/features/ducts/NetworkPdfScreen';

@@ -1,0 +1,1 @@
+export { SketchScreen as default } from '@/features/media/SketchScreen';

@@ -1,0 +1,138 @@
+import { router } from 'expo-router';
+import { observer } from 'mobx-react-lite';
+import type { ReactElement } from 'react';
+import { Pressable, StyleSheet } from 'react-native';
+import { autoSize } from '@/domain/ducts/autoSize';
+import { plural, type Message } from '@/i18n/message';
+import { validateNetwork } from '@/services/ducts/networks';
+import { Badge } from '@/ui/Badge';
+import { Button } from '@/ui/Button';
+import { Gauge } from '@/ui/Gauge';
+import { Inline } from '@/ui/layout';
+import { useOverlays } from '@/ui/overlays';
+import { useServices } from '@/ui/services';
+import { Text } from '@/ui/Text';
+import { size } from '@/ui/tokens';
+import { NotSaved } from '@/ui/useDraft';
+import { pdfText } from '../pdf/PdfScreen';
+import type { Designer } from './Designer';
+import { describePressure, text as shared } from './text';
+
+/** The room left on the gauge past the available pressure. */
+const PAST_LIMIT = 1.2;
+
+const text = {
+  size: { en: 'Size for me', fr: 'Dimensionner' },
+  sized: { en: 'Sections sized', fr: 'Tronçons dimensionnés' },
+  validate: { en: 'Validate network', fr: 'Valider le réseau' },
+  errors: (count: number): Message =>
+    plural(
+      count,
+      { en: '1 error', fr: '1 erreur' },
+      { en: `${count} errors`, fr: `${count} erreurs` },
+    ),
+  flags: (count: number): Message =>
+    plural(
+      count,
+      { en: '1 flag', fr: '1 alerte' },
+      { en: `${count} flags`, fr: `${count} alertes` },
+    ),
+};
+
+interface Props {
+  id: string;
+  designer: Designer;
+  validated: boolean;
+}
+
+export const DesignerFooter = observer(function DesignerFooter({
+  id,
+  designer,
+  validated,
+}: Props): ReactElement {
+  const ctx = useServices();
+  const { toast } = useOverlays();
+  const { totalPa, errors, flags } = designer.analysis;
+  const { availablePa } = designer.content.unit;
+
+  function sizeAll(): void {
+    const before = designer.content;
+    designer.change(autoSize(before));
+    toast({ text: text.sized, undo: designer.content === before ? undefined : designer.undo });
+  }
+
+  async function validate(): Promise<void> {
+    if (errors.length > 0) return designer.open('problems', errors[0]?.target);
+    await designer.flush();
+    await validateNetwork(ctx, id);
+  }
+
+  return (
+    <>
+      <NotSaved draft={designer} />
+      <Inline>
+        <Pressable role="button" style={styles.gauge} onPress={() => designer.open('unit')}>
+          <Inline wrap spread gap="none">
+            <Text variant="label" colour="muted">
+              {shared.critical}
+            </Text>
+            <Text variant="strong" testID="critical-path">
+              {describePressure(totalPa, availablePa)}
+            </Text>
+          </Inline>
+          <Gauge
+            label={shared.critical}
+            value={totalPa}
+            max={Math.max(totalPa, (availablePa ?? 0) * PAST_LIMIT)}
+            marks={availablePa === null ? [] : [availablePa]}
+            tone={availablePa === null ? 'neutral' : totalPa > availablePa ? 'bad' : 'good'}
+          />
+        </Pressable>
+        {errors.length + flags.length > 0 ? (
+          <Pressable
+            role="button"
+            style={styles.problems}
+            onPress={() => designer.open('problems')}
+          >
+            {errors.length > 0 ? (
+              <Badge tone="bad" label={text.errors(errors.length)} />
+            ) : (
+              <Badge tone="warn" label={text.flags(flags.length)} />
+            )}
+          </Pressable>
+        ) : (
+          <Badge
+            tone={validated ? 'good' : 'neutral'}
+            label={validated ? shared.validated : shared.toValidate}
+          />
+        )}
+      </Inline>
+      {validated ? (
+        <Inline wrap>
+          <Button grow label={pdfText.preview} onPress={() => router.push(`/ducts/${id}/pdf`)} />
+          <Button
+            grow
+            label={shared.addToQuote}
+            variant="primary"
+            onPress={() => designer.open('parts')}
+          />
+        </Inline>
+      ) : (
+        <Inline wrap>
+          <Button grow label={text.size} onPress={sizeAll} />
+          <Button
+            grow
+            label={text.validate}
+            variant={errors.length > 0 ? 'secondary' : 'primary'}
+            onPress={validate}
+          />
+        </Inline>
+      )}
+    </>
+  );
+});
+
+const styles = StyleSheet.create({
+  gauge: { flex: 1, minHeight: size.target },
+  problems: { minHeight: size.target, justifyContent: 'center' },
+});

@@ -1,0 +1,129 @@
+// The parts of the drawing, in screen pixels. Each takes plain values, so only one that changed redraws.
+import { memo, type ReactElement } from 'react';
+import { Circle, G, Line, Rect, Text } from 'react-native-svg';
+import type { NodeKind } from '@/domain/ducts/network';
+import type { Point } from '@/domain/geometry';
+import { palettes, typeScale } from '@/ui/tokens';
+
+/** A plan is white paper in both themes. */
+export const paper = palettes.light;
+const LABEL = {
+  fontFamily: typeScale.label.fontFamily,
+  fontSize: 13,
+  textAnchor: 'middle',
+} as const;
+const CHARACTER_PX = 6.2;
+const LINE_PX = 15;
+
+export type Look = 'plain' | 'critical' | 'flagged' | 'error';
+const INKS: Record<Look, string> = {
+  plain: paper.muted,
+  critical: paper.accent,
+  flagged: paper.warn,
+  error: paper.bad,
+};
+
+interface DuctProps {
+  x1: number;
+  y1: number;
+  x2: number;
+  y2: number;
+  look: Look;
+  dashed: boolean;
+  selected: boolean;
+}
+
+export const Duct = memo(function Duct({
+  look,
+  dashed,
+  selected,
+  ...ends
+}: DuctProps): ReactElement {
+  return (
+    <G testID={`duct-${look}`}>
+      {selected && (
+        <Line
+          {...ends}
+          stroke={paper.info}
+          strokeOpacity={0.3}
+          strokeWidth={24}
+          strokeLinecap="round"
+        />
+      )}
+      <Line
+        {...ends}
+        stroke={INKS[look]}
+        strokeWidth={look === 'plain' ? 4 : 8}
+        strokeDasharray={dashed ? '12 6' : undefined}
+      />
+    </G>
+  );
+});
+
+export const Tag = memo(function Tag({
+  x,
+  y,
+  words,
+  look = 'plain',
+}: Point & { words: string; look?: Look }): ReactElement {
+  const lines = words.split('\n');
+  const width = 8 + CHARACTER_PX * Math.max(...lines.map(({ length }) => length));
+  const height = 4 + LINE_PX * lines.length;
+  const wash = {
+    plain: paper.plate,
+    critical: paper.plate,
+    flagged: paper.warnWash,
+    error: paper.badWash,
+  }[look];
+  return (
+    <G transform={`translate(${x} ${y - height / 2})`}>
+      <Rect
+        x={-width / 2}
+        width={width}
+        height={height}
+        fill={wash}
+        stroke={look === 'plain' ? paper.rule : INKS[look]}
+      />
+      {lines.map((line, rank) => (
+        <Text key={rank} {...LABEL} y={LINE_PX * (rank + 1) - 1} fill={paper.ink}>
+          {line}
+        </Text>
+      ))}
+    </G>
+  );
+});
+
+interface StopProps extends Point {
+  kind: NodeKind;
+  mark: string;
+  faulty: boolean;
+  selected: boolean;
+}
+
+export const Stop = memo(function Stop({
+  x,
+  y,
+  kind,
+  mark,
+  faulty,
+  selected,
+}: StopProps): ReactElement {
+  const ink = faulty ? paper.bad : kind === 'supply' || kind === 'return' ? paper.info : paper.ink;
+  const hollow = kind === 'return' || kind === 'junction';
+  const paint = { fill: hollow ? paper.plate : ink, stroke: ink, strokeWidth: 2 };
+  return (
+    <G transform={`translate(${x} ${y})`} testID={`stop-${mark}`}>
+      {selected && <Circle r={27} fill={paper.info} fillOpacity={0.3} />}
+      {kind === 'junction' ? (
+        <Circle r={13} {...paint} />
+      ) : kind === 'unit' ? (
+        <Rect x={-21} y={-15} width={42} height={30} {...paint} />
+      ) : (
+        <Rect x={-14} y={-14} width={28} height={28} {...paint} />
+      )}
+      <Text {...LABEL} y={4.5} fill={hollow ? ink : paper.plate}>
+        {mark}
+      </Text>
+    </G>
+  );
+});
