@@ -6,7 +6,9 @@ const folder = (name: string): string => fileURLToPath(new URL(name, import.meta
 export default defineConfig({
   resolve: { alias: { '@': folder('src'), '@tests': folder('tests') } },
   test: {
-    include: ['{src,tools,tests}/**/*.test.ts'],
+    include: [
+      process.env.CERFA_BLANK ? 'tests/official/*.check.ts' : '{src,tools,tests}/**/*.test.ts',
+    ],
     exclude: ['**/*.phone.test.ts'],
     env: { TZ: 'Europe/Paris' },
     setupFiles: ['tests/support/seedProperties.ts'],

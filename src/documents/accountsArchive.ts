@@ -1,21 +1,11 @@
-import { strToU8, zipSync } from 'fflate';
-import Papa from 'papaparse';
+import { zipSync } from 'fflate';
 import { KIND_NAMES, type FrozenInvoice } from '@/domain/frozenDocument';
 import { negate, sum, type Cents } from '@/domain/money';
 import { MEANS_NAMES, type JournalEntry } from '@/domain/payment';
 import { formatDate, formatForField, formatMoneyForField } from '@/i18n/format';
-
-/** What a spreadsheet would run. A negative amount is left as the number that it is. */
-const FORMULA = /^(?!-\d+,\d\d$)\s*[=+\-@]/;
+import { csv } from './csv';
 
 const euros = (amount: Cents): string => formatMoneyForField(amount, 'fr');
-
-/** With the mark, semicolons and decimal commas that French Excel expects. */
-function csv(fields: string[], data: (string | number)[][]): Uint8Array {
-  return strToU8(
-    `\ufeff${Papa.unparse({ fields, data }, { delimiter: ';', escapeFormulae: FORMULA })}`,
-  );
-}
 
 export function accountsArchive(
   invoices: readonly { document: FrozenInvoice; pdf: Uint8Array }[],

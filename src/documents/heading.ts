@@ -24,11 +24,14 @@ function party(label: string, who: FrozenDocument['seller' | 'buyer'], address: 
   ];
 }
 
-export function parties({ seller, buyer }: FrozenDocument): Content {
+export function parties(
+  { seller, buyer }: Pick<FrozenDocument, 'seller' | 'buyer'>,
+  [firm, client]: [string, string] = ['Entreprise', 'Client'],
+): Content {
   const customer = buyer.type === 'company' ? buyer : { ...buyer, regNo: '', vatNo: '' };
   return cells([
-    party('Entreprise', seller, seller.address),
-    party('Client', customer, buyer.billingAddress),
+    party(firm, seller, seller.address),
+    party(client, customer, buyer.billingAddress),
   ]);
 }
 

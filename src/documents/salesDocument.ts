@@ -1,8 +1,10 @@
 import type { Content } from 'pdfmake/interfaces';
 
+import type { FrozenForm } from '@/domain/forms/form';
 import { documentTitle, type FrozenDocument, type Mention } from '@/domain/frozenDocument';
 import { facturXml } from './facturX';
 import type { LoadFont } from './fonts';
+import { formPages, type Photos } from './forms/formPages';
 import { footerOf, heading } from './heading';
 import { evidencePage, withdrawalPage } from './homeSalePages';
 import { linesTable } from './linesTable';
@@ -14,10 +16,17 @@ import { totalsBlock } from './totalsBlock';
 
 const ABOVE_SIGNATURE = ['vatExemption', 'paymentTerms', 'reducedVat', 'sevenDays'];
 
+interface Attachments {
+  logo: Uint8Array | null;
+  /** The forms to draw after a quote. */
+  annexes: readonly FrozenForm[];
+  photos: Photos;
+}
+
 /** A quote, an invoice or a credit note. */
 export function renderSalesDocument(
   document: FrozenDocument,
-  logo: Uint8Array | null,
+  { logo, annexes, photos }: Attachments,
   load: LoadFont,
 ): Promise<Uint8Array<ArrayBuffer>> {
   const { seller, lines, mentions } = document;
@@ -37,6 +46,10 @@ export function renderSalesDocument(
           ...(document.sizing ? sizingPages(document.sizing, true) : []),
           ...withdrawalPage(document),
           ...evidencePage(document),
+          ...annexes.map((form): Content => ({
+            stack: formPages(form, photos),
+            pageBreak: 'before',
+          })),
         ]
       : [{ columnGap: 12, columns: [{ stack: terms(mentions) }, ...paymentCode(document)] }];
   return render(

@@ -6,11 +6,11 @@ import { cells, INK, stamp } from './style';
 
 const BOX: [number, number] = [220, 70];
 
-function drawn({ width, height, paths }: Drawing): Content {
+export function drawn({ width, height, paths }: Drawing, fit = BOX): Content {
   const strokes = paths.map((path) => `<path fill="${INK}" d="${path}"/>`).join('');
   return {
     svg: `<svg width="${width}" height="${height}" viewBox="0 0 ${width} ${height}">${strokes}</svg>`,
-    fit: BOX,
+    fit,
   };
 }
 

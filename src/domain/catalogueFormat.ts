@@ -26,12 +26,17 @@ export const manifestSchema = z.object({
     .min(1)
     .max(100),
   diagnostics: fileSchema,
+  /** The official Cerfa 15497*04. */
+  blank: fileSchema.optional(),
 });
 export type Manifest = z.output<typeof manifestSchema>;
 
-export function filesOf({ brands, diagnostics }: Manifest): PublishedFile[] {
-  return [...brands, diagnostics];
+export function filesOf({ brands, diagnostics, blank }: Manifest): PublishedFile[] {
+  return [...brands, diagnostics, ...(blank ? [blank] : [])];
 }
+
+export const blankFileSchema = z.object({ pdfBase64: z.base64() });
+export type BlankFile = z.output<typeof blankFileSchema>;
 
 /** The largest believable value of each figure. All are above zero. */
 export const FIGURE_LIMITS = {

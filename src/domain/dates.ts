@@ -1,4 +1,5 @@
 import { addDays as addDaysToDate } from 'date-fns/addDays';
+import { addMonths as addMonthsToDate } from 'date-fns/addMonths';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { formatISO } from 'date-fns/formatISO';
 import { parseISO } from 'date-fns/parseISO';
@@ -24,4 +25,8 @@ export function daysBetween(from: IsoDate, to: IsoDate): number {
 
 export function yearOf(date: IsoDate): number {
   return Number(date.slice(0, 4));
+}
+
+export function addMonths(date: IsoDate, months: number): IsoDate {
+  return localDate(addMonthsToDate(parseISO(date), months));
 }

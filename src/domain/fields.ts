@@ -49,6 +49,15 @@ export function because(
   return { params: { reason }, path };
 }
 
+/** For `superRefine`: gives the function that turns down a field, named as in Formik, unless `given` is truthy. */
+export function required(
+  context: z.RefinementCtx,
+): (name: string, given: unknown, reason?: Message) => void {
+  return (name, given, reason = text.required) => {
+    if (!given) context.addIssue({ code: 'custom', ...because(reason, ...name.split('.')) });
+  };
+}
+
 export function reasonOf(issue: z.core.$ZodIssue): Message {
   return (issue.code === 'custom' && (issue.params?.reason as Message | undefined)) || text.invalid;
 }

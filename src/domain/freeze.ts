@@ -2,10 +2,12 @@ import type { Company } from './company';
 import type { Customer } from './customer';
 import {
   SNAPSHOT_VERSION,
+  type Buyer,
   type FrozenBase,
   type FrozenLine,
   type FrozenQuote,
   type Mention,
+  type Seller,
 } from './frozenDocument';
 import { hasGoods, mentionsFor, type Unworded } from './legal/mentions';
 import { withdrawalPages } from './legal/withdrawal';
@@ -32,18 +34,24 @@ export function withMentions<Document extends Unworded>(
   return { ...document, mentions: mentionsFor(document) };
 }
 
+export function sellerOf({ markupPct, defaultVat, quoteValidityDays, ...seller }: Company): Seller {
+  return seller;
+}
+
+export function buyerOf({ id, notes, createdAt, updatedAt, ...buyer }: Customer): Buyer {
+  return buyer;
+}
+
 /** Copies what a document prints, and nothing that the customer must not see. */
 export function frozenContent(
   content: QuoteContent,
   { project, customer, company }: Parties,
 ): Omit<FrozenBase, 'number' | 'issueDate' | 'mentions'> {
-  const { markupPct, defaultVat, quoteValidityDays, ...seller } = company;
-  const { id, notes, createdAt, updatedAt, ...buyer } = customer;
   const { subject, vatTreatment, discountHt, completionDate, orderNo } = content;
   return {
     version: SNAPSHOT_VERSION,
-    seller,
-    buyer,
+    seller: sellerOf(company),
+    buyer: buyerOf(customer),
     siteAddress: project.siteAddress,
     subject,
     vatTreatment,
@@ -59,7 +67,7 @@ export function frozenContent(
 export function frozenQuote(
   { number, revision, content }: Quote,
   parties: Parties,
-  sizing: FrozenQuote['sizing'],
+  attached: Pick<FrozenQuote, 'sizing' | 'annexes'>,
 ): FrozenQuote {
   const base = frozenContent(content, parties);
   const { issueDate, validUntil, deposit, place, waste } = content;
@@ -74,7 +82,7 @@ export function frozenQuote(
     waste,
     deposit: deposit && depositTotals(base.totals, deposit),
     withdrawal: place === 'home' ? withdrawalPages(base.seller, hasGoods(base)) : null,
-    sizing,
+    ...attached,
     signature: null,
     evidence: null,
   });

@@ -5,6 +5,7 @@ import type { Address } from './address';
 import type { Company } from './company';
 import type { CustomerDetails } from './customer';
 import type { IsoDate } from './dates';
+import type { FrozenForm } from './forms/form';
 import type { WithdrawalPages } from './legal/withdrawal';
 import type { Cents } from './money';
 import type { SigningPlace, Subsidy } from './quote';
@@ -64,6 +65,7 @@ export interface FrozenQuote extends FrozenBase {
   waste: string;
   withdrawal: WithdrawalPages | null;
   sizing: SizingNote | null;
+  annexes: FrozenForm[];
   signature: Signature | null;
   /** The hash of the PDF that the signer was shown, and the boxes that they ticked. */
   evidence: { shownSha256: string; consents: string[] } | null;

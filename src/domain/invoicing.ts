@@ -70,6 +70,7 @@ function wholeInvoice(quote: FrozenQuote, issue: DocumentReference): FrozenInvoi
     evidence,
     withdrawal,
     sizing,
+    annexes,
     place,
     waste,
     ...shared

@@ -1,4 +1,5 @@
 import type { IsoDate, IsoInstant } from './dates';
+import type { AnnexKind } from './forms/form';
 import type { JobKind } from './legal/jobRates';
 import { subtract, sum, type Cents } from './money';
 import { isPriced, type QuoteLine } from './quoteLine';
@@ -38,6 +39,7 @@ export interface QuoteContent {
   /** A business customer's order number. */
   orderNo: string;
   withSizingNote: boolean;
+  annexes: readonly AnnexKind[];
 }
 
 export interface Quote {

@@ -1,16 +1,8 @@
 import type { CatalogueModel } from './catalogueModel';
 import { numberField, optional } from './fields';
+import { tCo2eOf } from './fluids';
 import { compact } from './search';
 
-/** Global warming potentials, as reported for Regulation (EU) 2024/573. */
-const GWP: Record<string, number> = {
-  r32: 675,
-  r410a: 2088,
-  r407c: 1774,
-  r134a: 1430,
-  r290: 0.02,
-  r744: 1,
-};
 const R32 = { freeBelowKg: 1.84, lowerFlammableKgM3: 0.307 };
 const HEIGHT_M: Partial<Record<CatalogueModel['type'], number>> = {
   wall: 1.8,
@@ -37,12 +29,11 @@ export function chargeOf(
   if (chargeKg === null || beyondM === null || (beyondM > 0 && extraChargeGPerM === null))
     return null;
   const extraG = beyondM * (extraChargeGPerM ?? 0);
-  const totalKg = Math.round(chargeKg * 1000 + extraG) / 1000;
-  const gwp = GWP[compact(refrigerant ?? '')];
+  const chargeG = Math.round(chargeKg * 1000 + extraG);
   return {
     extraKg: extraG / 1000,
-    totalKg,
-    tCo2e: gwp === undefined ? null : (totalKg * gwp) / 1000,
+    totalKg: chargeG / 1000,
+    tCo2e: tCo2eOf({ fluid: refrigerant ?? '', gwp: null, chargeG }),
   };
 }
 

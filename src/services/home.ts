@@ -1,13 +1,17 @@
 import { isOnboarded, type Company } from '@/domain/company';
+import type { InstalledUnit } from '@/domain/installedUnit';
 import type { LicenceStatus } from '@/domain/licence';
 import type { QuoteStatus } from '@/domain/quote';
 import { getCompany, onboarding } from './company/company';
 import type { Context } from './context';
-import { countQuotes } from './documents/documentLists';
+import { countQuotes, type DocumentSummary } from './documents/documentLists';
+import { listToChase } from './documents/reminders';
 import { getLicenceStatus } from './licence/licence';
 import { listProjects, type ProjectSummary } from './projects/projectList';
+import { listChecksDue } from './units/units';
 
 const RECENT_PROJECTS = 6;
+const CHECKS_SHOWN = 8;
 
 export interface Home {
   company: Company;
@@ -15,6 +19,8 @@ export interface Home {
   licence: LicenceStatus;
   quoteCounts: Partial<Record<QuoteStatus, number>>;
   projects: ProjectSummary[];
+  toChase: DocumentSummary[];
+  checksDue: InstalledUnit[];
 }
 
 export async function getHome(ctx: Context): Promise<Home> {
@@ -25,5 +31,7 @@ export async function getHome(ctx: Context): Promise<Home> {
     licence: await getLicenceStatus(ctx),
     quoteCounts: await countQuotes(ctx),
     projects: await listProjects(ctx, { limit: RECENT_PROJECTS }),
+    toChase: await listToChase(ctx),
+    checksDue: await listChecksDue(ctx, CHECKS_SHOWN),
   };
 }

@@ -1,9 +1,10 @@
 import { yearOf, type IsoDate } from '@/domain/dates';
+import type { FormKind, FORMS } from '@/domain/forms/form';
 import { Refusal } from '@/domain/refusal';
 import { today, transact, type Context } from './context';
 
-/** D: quotes. F: invoices and credit notes. */
-export type Series = 'D' | 'F';
+/** D: quotes. F: invoices and credit notes. The others are forms. */
+export type Series = 'D' | 'F' | (typeof FORMS)[FormKind]['series'];
 
 const text = {
   started: {

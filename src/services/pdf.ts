@@ -3,6 +3,7 @@ import { fold } from '@/domain/search';
 import { getBlob } from './blobs';
 import { certificatesOf } from './company/certificates';
 import type { Context } from './context';
+import { renderWithForms } from './forms/renderForms';
 import type { Bytes, OutgoingFile } from './ports';
 
 export interface DocumentFile extends OutgoingFile {
@@ -13,24 +14,27 @@ export interface DocumentFile extends OutgoingFile {
 export async function renderPdf(ctx: Context, document: FrozenDocument): Promise<Bytes> {
   const { renderSalesDocument } = await import('@/documents/salesDocument');
   const { logoSha256 } = document.seller;
-  return renderSalesDocument(
-    document,
-    logoSha256 ? await getBlob(ctx, logoSha256) : null,
-    ctx.fonts.load,
+  const logo = logoSha256 ? await getBlob(ctx, logoSha256) : null;
+  return renderWithForms(
+    ctx,
+    document.kind === 'quote' ? document.annexes : [],
+    (annexes, photos) => renderSalesDocument(document, { logo, annexes, photos }, ctx.fonts.load),
   );
 }
 
-/** Named like "facture-F-2027-0001-helene-exemple.pdf", in characters that every system takes. */
+/** Like "facture-F-2027-0001-helene-exemple.pdf", in characters that every system takes. */
+export function pdfName(kind: string, number: string, customer: string): string {
+  const words = [fold(kind), number, fold(customer).slice(0, 40)].join(' ').match(/[\w-]+/g) ?? [];
+  return `${words.join('-')}.pdf`;
+}
+
 export async function pdfFile(
   ctx: Context,
   { kind, number, buyer, seller }: FrozenDocument,
   bytes: Bytes,
 ): Promise<DocumentFile> {
-  const words =
-    [fold(KIND_NAMES[kind].fr), number, fold(buyer.name).slice(0, 40)].join(' ').match(/[\w-]+/g) ??
-    [];
   return {
-    name: `${words.join('-')}.pdf`,
+    name: pdfName(KIND_NAMES[kind].fr, number, buyer.name),
     mimeType: 'application/pdf',
     bytes,
     certificates: await certificatesOf(ctx, seller.legal),

@@ -70,3 +70,13 @@ export function useAppQuery<Args extends unknown[], Data>(
 ): Query<Data> {
   return useRead(read, args, 'live');
 }
+
+/** One read out of several that take the same id, so that no part of a screen arrives late and moves the rest. */
+export function together<Reads extends Record<string, Read<[id: string], unknown>>>(
+  reads: Reads,
+): Read<[id: string], { [Name in keyof Reads]: Awaited<ReturnType<Reads[Name]>> }> {
+  return async (ctx, id) => {
+    const parts = Object.entries(reads).map(async ([name, read]) => [name, await read(ctx, id)]);
+    return Object.fromEntries(await Promise.all(parts)) as never;
+  };
+}

@@ -24,10 +24,13 @@ export const testco = [
 ];
 
 /** A new folder with the bundled version and a later one on top, by default with Testco added. */
-export function publishLater(change = (models: Source['models']) => [...models, ...testco]) {
+export function publishLater(
+  change = (models: Source['models']) => [...models, ...testco],
+  blank?: Buffer,
+) {
   const folder = mkdtempSync(join(tmpdir(), 'hvac-catalogue-'));
   cpSync('catalogue/published', folder, { recursive: true });
   const source = readSource('catalogue/source');
-  writeRelease({ ...source, version: '2099.01.01', models: change(source.models) }, folder);
+  writeRelease({ ...source, version: '2099.01.01', models: change(source.models), blank }, folder);
   return folder;
 }

@@ -1,5 +1,6 @@
-import { writeFileSync } from 'node:fs';
+import { readFileSync, writeFileSync } from 'node:fs';
 import { parseArgs } from 'node:util';
+import { isOfficialBlank } from '@/documents/forms/officialSheet';
 import { filesOf, MANIFEST_PATH, type Manifest } from '@/domain/catalogueFormat';
 import { Refusal } from '@/domain/refusal';
 import { withListPrices } from './listPrices';
@@ -28,10 +29,16 @@ async function publish(): Promise<void> {
       source: { type: 'string', default: 'catalogue/source' },
       out: { type: 'string', default: PUBLISHED },
       prices: { type: 'string', multiple: true, default: [] },
+      blank: { type: 'string' },
     },
   });
   const source = readSource(values.source);
   for (const path of values.prices) source.models = await withListPrices(source.models, path);
+  if (values.blank) {
+    source.blank = readFileSync(values.blank);
+    if (!(await isOfficialBlank(source.blank)))
+      throw new SourceError(`${values.blank}: this is not the blank Cerfa 15497*04`);
+  }
   const manifest = writeRelease(source, values.out);
   if (values.out === PUBLISHED) writeFileSync('catalogue/bundled.ts', bundleModule(manifest));
   console.log(

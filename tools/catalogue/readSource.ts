@@ -15,6 +15,8 @@ export interface Source {
   version: string;
   models: PublishedModel[];
   diagnostics: Diagnostics;
+  /** The official Cerfa 15497*04. Without it, one that is already published stays. */
+  blank?: Buffer;
 }
 
 type Keyed = Map<string, SourceRow>;

@@ -18,7 +18,10 @@ import { SourceError } from './sourceTable';
  * name, and a model that left the source stays, marked withdrawn. The manifest goes last, by a
  * rename, so that no client sees half a version.
  */
-export function writeRelease({ version, models, diagnostics }: Source, folder: string): Manifest {
+export function writeRelease(
+  { version, models, diagnostics, blank }: Source,
+  folder: string,
+): Manifest {
   const read = (path: string): unknown => JSON.parse(readFileSync(join(folder, path), 'utf8'));
   const before = existsSync(join(folder, MANIFEST_PATH))
     ? manifestSchema.parse(read(MANIFEST_PATH))
@@ -52,6 +55,9 @@ export function writeRelease({ version, models, diagnostics }: Source, folder: s
       };
     }),
     diagnostics: file(`diagnostics/${version}.json`, diagnostics),
+    blank: blank
+      ? file(`catalogue/cerfa-15497-${version}.json`, { pdfBase64: blank.toString('base64') })
+      : before?.blank,
   });
   if (before && (version < before.version || (version === before.version && changed.size > 0))) {
     throw new SourceError(

@@ -1,9 +1,11 @@
 // Writes example documents through the real services, each invoice with its XML beside it.
+import { fullSheet, seedForm, signBoth } from '@tests/support/forms';
 import { mkdirSync, mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join, resolve } from 'node:path';
 import { getDocument } from 'pdfjs-dist/legacy/build/pdf.mjs';
 import type { CustomerDetails } from '@/domain/customer';
+import { ANNEX_KINDS } from '@/domain/forms/form';
 import { consentsFor } from '@/domain/legal/consents';
 import { eurosToCents } from '@/domain/money';
 import type { QuoteContent } from '@/domain/quote';
@@ -75,6 +77,31 @@ async function writeSamples(folder: string, device: string): Promise<void> {
     );
     await reading.destroy();
   }
+
+  const annexed = await seedQuote(ctx, { lines: job, annexes: ANNEX_KINDS });
+  await signBoth(
+    ctx,
+    await seedForm(ctx, { projectId: annexed.projectId }, { ...fullSheet, date: '' }),
+  );
+  await seedForm(
+    ctx,
+    { projectId: annexed.projectId, kind: 'contract' },
+    {
+      equipment: 'Groupe extérieur',
+      fluid: 'R32',
+      chargeG: '1,8',
+      distributor: 'Grossiste Exemple, 3 rue Exemple, 69002 Lyon',
+    },
+  );
+  await seedForm(
+    ctx,
+    { projectId: annexed.projectId, kind: 'acceptance' },
+    {
+      outcome: 'reserved',
+      reservations: [{ text: 'Goulotte à repeindre', deadline: '01/02/2099', photoIds: [] }],
+    },
+  );
+  writeFileSync(join(folder, 'quote-annexes.pdf'), (await getQuotePdf(ctx, annexed.quoteId)).bytes);
 
   const home = await signed({});
   writeFileSync(join(folder, 'quote-home.pdf'), (await getQuotePdf(ctx, home.quoteId)).bytes);

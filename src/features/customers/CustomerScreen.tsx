@@ -20,8 +20,11 @@ import {
   requireCustomerDeletable,
 } from '@/services/customers/customers';
 import { listProjects } from '@/services/projects/projectList';
+import { startRepair } from '@/services/repairs/repairs';
+import { listUnits } from '@/services/units/units';
 import { Body } from '@/ui/Body';
 import { Button } from '@/ui/Button';
+import { Inline } from '@/ui/layout';
 import { Loaded } from '@/ui/Loaded';
 import { useOverlays } from '@/ui/overlays';
 import { Plate } from '@/ui/Plate';
@@ -31,10 +34,12 @@ import { useServices } from '@/ui/services';
 import { TabStrip } from '@/ui/TabStrip';
 import { Text } from '@/ui/Text';
 import { useLeaveDeleted } from '@/ui/useLeaveDeleted';
-import { useQuery } from '@/ui/useQuery';
+import { together, useQuery } from '@/ui/useQuery';
 import { MediaGrid } from '../media/MediaGrid';
 import { mediaText } from '../media/text';
 import { History, historyTitle } from '../projects/HistoryTab';
+import { UnitRow, unitText } from '../units/UnitRow';
+import { UnitSheet } from '../units/UnitSheet';
 import { customerText } from './CustomerFields';
 import { CustomerSheet } from './CustomerSheet';
 
@@ -61,6 +66,11 @@ const TABS = [
   { value: 'history', label: historyTitle },
 ] as const;
 
+const getHoldings = together({
+  projects: (ctx, customerId) => listProjects(ctx, { customerId }),
+  units: listUnits,
+});
+
 function Details({
   customer,
   onEdit,
@@ -69,8 +79,10 @@ function Details({
   onEdit: () => void;
 }): ReactElement | null {
   const { id, phone, email, billingAddress, notes } = customer;
-  const projects = useQuery(listProjects, { customerId: id }).data;
-  if (!projects) return null;
+  const ctx = useServices();
+  const [adding, setAdding] = useState(false);
+  const { projects, units } = useQuery(getHoldings, id).data ?? {};
+  if (!projects || !units) return null;
   const sites = [
     ...new Set(projects.map(({ siteAddress }) => addressOnOneLine(siteAddress))),
   ].filter(Boolean);
@@ -79,12 +91,24 @@ function Details({
   return (
     <Body
       footer={
-        <Button
-          label={text.newProject}
-          icon={Plus}
-          variant="primary"
-          onPress={() => router.push(`/new-job?customerId=${id}`)}
-        />
+        <Inline wrap>
+          <Button
+            grow
+            label={unitText.repair}
+            onPress={async () =>
+              router.push(
+                `/repairs/${await startRepair(ctx, id, units.length === 1 ? (units[0]?.id ?? null) : null)}`,
+              )
+            }
+          />
+          <Button
+            grow
+            label={text.newProject}
+            icon={Plus}
+            variant="primary"
+            onPress={() => router.push(`/new-job?customerId=${id}`)}
+          />
+        </Inline>
       }
     >
       <Plate title={text.contact} flush>
@@ -123,6 +147,13 @@ function Details({
           projects.map((project) => <ProjectRow key={project.id} project={project} />)
         )}
       </Plate>
+      <Plate title={unitText.installed} flush>
+        {units.map((unit) => (
+          <UnitRow key={unit.id} unit={unit} />
+        ))}
+        <Row icon={Plus} title={unitText.add} onPress={() => setAdding(true)} />
+      </Plate>
+      {adding && <UnitSheet customerId={id} onClose={() => setAdding(false)} />}
       {sites.length > 0 && (
         <Plate title={text.sites} flush>
           {sites.map((site) => (

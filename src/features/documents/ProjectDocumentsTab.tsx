@@ -3,6 +3,7 @@ import FileText from 'lucide-react-native/icons/file-text';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { listProjectDocuments } from '@/services/documents/documentLists';
+import { listForms } from '@/services/forms/forms';
 import { createInvoiceDraft, listInvoiceDrafts } from '@/services/invoices/invoiceDrafts';
 import { createQuote } from '@/services/quotes/quotes';
 import { Body } from '@/ui/Body';
@@ -13,7 +14,8 @@ import { Loaded } from '@/ui/Loaded';
 import { Plate } from '@/ui/Plate';
 import { Row } from '@/ui/Row';
 import { useServices } from '@/ui/services';
-import { useQuery } from '@/ui/useQuery';
+import { together, useQuery } from '@/ui/useQuery';
+import { ProjectAnnexes } from '../forms/Annexes';
 import { DocumentRow } from './DocumentRow';
 
 const text = {
@@ -27,10 +29,15 @@ const text = {
   },
 };
 
+const getPapers = together({
+  drafts: listInvoiceDrafts,
+  documents: listProjectDocuments,
+  forms: (ctx, projectId: string) => listForms(ctx, 'projectId', projectId),
+});
+
 export function ProjectDocumentsTab({ projectId }: { projectId: string }): ReactElement {
   const ctx = useServices();
-  const drafts = useQuery(listInvoiceDrafts, projectId).data ?? [];
-  const query = useQuery(listProjectDocuments, projectId);
+  const query = useQuery(getPapers, projectId);
   return (
     <Body
       footer={
@@ -52,25 +59,31 @@ export function ProjectDocumentsTab({ projectId }: { projectId: string }): React
         </Inline>
       }
     >
-      {drafts.length > 0 && (
-        <Plate title={text.drafts} flush>
-          {drafts.map(({ id, subject }) => (
-            <Row key={id} title={subject} onPress={() => router.push(`/invoice-drafts/${id}`)} />
-          ))}
-        </Plate>
-      )}
       <Loaded query={query}>
-        {(documents) =>
-          documents.length === 0 ? (
-            <EmptyState icon={FileText} title={text.empty} hint={text.hint} />
-          ) : (
+        {({ drafts, documents, forms }) => (
+          <>
+            {drafts.length > 0 && (
+              <Plate title={text.drafts} flush>
+                {drafts.map(({ id, subject }) => (
+                  <Row
+                    key={id}
+                    title={subject}
+                    onPress={() => router.push(`/invoice-drafts/${id}`)}
+                  />
+                ))}
+              </Plate>
+            )}
             <Plate flush>
+              {documents.length === 0 && (
+                <EmptyState icon={FileText} title={text.empty} hint={text.hint} />
+              )}
               {documents.map((document) => (
                 <DocumentRow key={document.id} document={document} />
               ))}
             </Plate>
-          )
-        }
+            <ProjectAnnexes projectId={projectId} forms={forms} />
+          </>
+        )}
       </Loaded>
     </Body>
   );

@@ -17,6 +17,7 @@ import { Row } from '@/ui/Row';
 import { Screen } from '@/ui/Screen';
 import { useIsWide } from '@/ui/theme';
 import { useQuery } from '@/ui/useQuery';
+import { UnitRow, unitText } from '../units/UnitRow';
 import { ToChase } from './ToChase';
 
 const text = {
@@ -25,7 +26,14 @@ const text = {
   needed: { en: 'Needed before the first quote', fr: 'À compléter avant le premier devis' },
 };
 
-function Dashboard({ company, licence, quoteCounts, projects }: Home): ReactElement {
+function Dashboard({
+  company,
+  licence,
+  quoteCounts,
+  projects,
+  toChase,
+  checksDue,
+}: Home): ReactElement {
   const wide = useIsWide();
   return (
     <Screen title={company.name || HOME.label} back={false} footer={<NewJobButton />}>
@@ -71,7 +79,14 @@ function Dashboard({ company, licence, quoteCounts, projects }: Home): ReactElem
           }))}
         />
       </Plate>
-      <ToChase />
+      <ToChase documents={toChase} />
+      {checksDue.length > 0 && (
+        <Plate title={unitText.checksDue} flush>
+          {checksDue.map((unit) => (
+            <UnitRow key={unit.id} unit={unit} />
+          ))}
+        </Plate>
+      )}
       <Plate title={text.recent} flush>
         {projects.length === 0 ? (
           <NoProjects />

@@ -1,19 +1,19 @@
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import type { ReactElement } from 'react';
 import { DocumentRow } from '@/features/documents/DocumentRow';
-import { listToChase, shareReminder } from '@/services/documents/reminders';
+import type { DocumentSummary } from '@/services/documents/documentLists';
+import { shareReminder } from '@/services/documents/reminders';
 import { Plate } from '@/ui/Plate';
 import { useServices } from '@/ui/services';
-import { useQuery } from '@/ui/useQuery';
 
 const text = {
   title: { en: 'To follow up', fr: 'À relancer' },
   remind: { en: 'Send a reminder', fr: 'Envoyer une relance' },
 };
 
-export function ToChase(): ReactElement | null {
+export function ToChase({ documents }: { documents: DocumentSummary[] }): ReactElement | null {
   const ctx = useServices();
-  const documents = useQuery(listToChase).data ?? [];
+
   if (documents.length === 0) return null;
   return (
     <Plate title={text.title} flush>

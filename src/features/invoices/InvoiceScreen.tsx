@@ -37,6 +37,7 @@ import { Screen } from '@/ui/Screen';
 import { useServices } from '@/ui/services';
 import { useActionMenu } from '@/ui/useActionMenu';
 import { useQuery } from '@/ui/useQuery';
+import { BackToRepair } from '../repairs/BackToRepair';
 import { CreditSheet } from './CreditSheet';
 import { PaymentSheet, PaymentsPlate } from './Payments';
 import { text } from './text';
@@ -110,6 +111,7 @@ function InvoiceView({ invoice }: { invoice: Invoice }): ReactElement {
       ]}
       footer={
         <>
+          <BackToRepair projectId={projectId} />
           {due !== 0 && (
             <AmountLine
               variant="title"

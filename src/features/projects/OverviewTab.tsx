@@ -20,10 +20,12 @@ import { Plate } from '@/ui/Plate';
 import { Row } from '@/ui/Row';
 import { useServices } from '@/ui/services';
 import { useQuery } from '@/ui/useQuery';
+import { continueRepair } from '../repairs/BackToRepair';
 import { projectText } from './ProjectFields';
 import { ProjectBadge } from './ProjectRow';
 
 export const stepText = {
+  repair: continueRepair,
   rooms: { en: 'Enter the rooms', fr: 'Saisir les pièces' },
   equipment: { en: 'Choose equipment', fr: 'Choisir le matériel' },
   documents: { en: 'See the documents', fr: 'Voir les documents' },
@@ -46,11 +48,11 @@ const text = {
 
 function nextStep(
   status: ProjectStatus,
-  { quoteCount, lossW, due, signed }: ProjectTotals,
+  { quoteCount, lossW, due, signed, invoiced }: ProjectTotals,
 ): keyof typeof stepText {
   if (status === 'closed') return 'reopened';
-  if (signed > 0 && due === 0) return 'closed';
   if (status === 'won') return 'installed';
+  if (signed > 0 && due === 0 && invoiced >= signed) return 'closed';
   if (quoteCount > 0) return 'documents';
   return lossW > 0 ? 'equipment' : 'rooms';
 }
@@ -58,16 +60,20 @@ function nextStep(
 export function OverviewTab({
   project,
   customer,
+  isRepair,
   onEdit,
 }: ProjectFile & { onEdit: () => void }): ReactElement | null {
   const ctx = useServices();
   const totals = useQuery(getProjectTotals, project.id).data;
   if (!totals) return null;
-  const step = nextStep(project.status, totals);
+  const step =
+    isRepair && project.status !== 'closed' ? 'repair' : nextStep(project.status, totals);
   const take = (): unknown =>
     step === 'installed' || step === 'closed' || step === 'reopened'
       ? moveProject(ctx, project.id, step)
-      : router.setParams({ tab: step });
+      : step === 'repair'
+        ? router.push(`/repairs/${project.id}`)
+        : router.setParams({ tab: step });
   return (
     <Body footer={<Button label={stepText[step]} variant="primary" onPress={take} />}>
       <Plate title={text.project} aside={<ProjectBadge status={project.status} />} flush>

@@ -79,7 +79,8 @@ function EditSheet({ project, onClose }: { project: Project; onClose: () => void
   );
 }
 
-function SiteFile({ project, customer }: ProjectFile): ReactElement {
+function SiteFile(file: ProjectFile): ReactElement {
+  const { project, customer } = file;
   const ctx = useServices();
   const { confirmDelete } = useOverlays();
   const leave = useLeaveDeleted();
@@ -109,11 +110,7 @@ function SiteFile({ project, customer }: ProjectFile): ReactElement {
   return (
     <Screen title={customer.name} subtitle={project.title} scroll={false} actions={[action]}>
       <TabStrip tabs={TABS} value={value} onChange={(next) => router.setParams({ tab: next })} />
-      {Tab ? (
-        <Tab projectId={id} />
-      ) : (
-        <OverviewTab project={project} customer={customer} onEdit={() => setEditing(true)} />
-      )}
+      {Tab ? <Tab projectId={id} /> : <OverviewTab {...file} onEdit={() => setEditing(true)} />}
       {menu}
       {editing && <EditSheet project={project} onClose={() => setEditing(false)} />}
     </Screen>

@@ -6,6 +6,7 @@ import type { QuoteFile } from '@/services/quotes/quoteFile';
 import { saveQuote } from '@/services/quotes/quotes';
 import { Button } from '@/ui/Button';
 import { Inline } from '@/ui/layout';
+import { QuoteAnnexes } from '../forms/Annexes';
 import { ContentEditor } from './ContentEditor';
 import { QuoteSummary, SentCopies } from './QuoteSummary';
 import { text } from './text';
@@ -35,6 +36,7 @@ export function QuoteEditor({ quote, company, customer }: QuoteFile): ReactEleme
         </Inline>
       }
     >
+      <QuoteAnnexes quoteId={quote.id} projectId={quote.projectId} draft={draft} />
       <SentCopies quoteId={quote.id} />
     </ContentEditor>
   );

@@ -24,12 +24,14 @@ export function describeRates(job: JobKind | null): Message {
   };
 }
 
+export const oldDwellingText = {
+  en: 'A dwelling finished over two years ago',
+  fr: 'Logement achevé depuis plus de deux ans',
+};
+
 const text = {
   reverse: { en: 'Subcontracted work (reverse charge)', fr: 'Sous-traitance (autoliquidation)' },
-  old: {
-    en: 'A dwelling finished over two years ago',
-    fr: 'Logement achevé depuis plus de deux ans',
-  },
+
   oldHint: {
     en: 'With no rebuilding, and no gain in floor area above 10 %.',
     fr: 'Sans remise à neuf, ni surface agrandie de plus de 10 %.',
@@ -76,7 +78,7 @@ export const VatSheet = observer(function VatSheet({
       {vatTreatment === 'mainland' && (
         <>
           <Checkbox
-            label={text.old}
+            label={oldDwellingText}
             hint={text.oldHint}
             checked={old}
             onChange={(on) => answer({ job: on ? 'install' : 'recent' })}

@@ -2,7 +2,7 @@ import Hash from 'lucide-react-native/icons/hash';
 import { useState, type ReactElement } from 'react';
 import { z } from 'zod';
 import { numberField } from '@/domain/fields';
-import { getSeries, setStartingNumber, type Series } from '@/services/numbering';
+import { getSeries, setStartingNumber } from '@/services/numbering';
 import { Form } from '@/ui/form/Form';
 import { SubmitButton } from '@/ui/form/SubmitButton';
 import { NumberField } from '@/ui/form/TextField';
@@ -24,7 +24,7 @@ const text = {
   begun: { en: 'Series under way', fr: 'Série en cours' },
 };
 
-export function SeriesRow({ series }: { series: Series }): ReactElement | null {
+export function SeriesRow({ series }: { series: 'D' | 'F' }): ReactElement | null {
   const ctx = useServices();
   const [open, setOpen] = useState(false);
   const state = useQuery(getSeries, series).data;

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import Building from 'lucide-react-native/icons/building';
 import Calculator from 'lucide-react-native/icons/calculator';
+import Cylinder from 'lucide-react-native/icons/cylinder';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import Package from 'lucide-react-native/icons/package';
@@ -20,6 +21,7 @@ import { Row } from '@/ui/Row';
 import { Screen } from '@/ui/Screen';
 import { useServices } from '@/ui/services';
 import { useQuery } from '@/ui/useQuery';
+import { fluidsTitle } from '../forms/FluidsScreen';
 import { SeriesRow } from './SeriesRow';
 
 const text = {
@@ -52,6 +54,7 @@ export function SettingsScreen(): ReactElement {
         />
         <Row icon={Scale} title={legalTitle} onPress={() => router.push('/legal')} />
         <Row icon={Calculator} title={accountsTitle} onPress={() => router.push('/accounts')} />
+        <Row icon={Cylinder} title={fluidsTitle} onPress={() => router.push('/fluids')} />
         <Row
           icon={FileSpreadsheet}
           title={libraryText.myPrices}

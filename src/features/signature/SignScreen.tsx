@@ -1,5 +1,4 @@
 import { router } from 'expo-router';
-import { useField } from 'formik';
 import FileText from 'lucide-react-native/icons/file-text';
 import { useState, type ReactElement } from 'react';
 import { z } from 'zod';
@@ -13,7 +12,6 @@ import { Button } from '@/ui/Button';
 import { BLANK_DRAWING } from '@/ui/DrawingPad';
 import { CheckListField } from '@/ui/form/choiceFields';
 import { Form } from '@/ui/form/Form';
-import { SubmitButton } from '@/ui/form/SubmitButton';
 import { TextField } from '@/ui/form/TextField';
 import { Loaded } from '@/ui/Loaded';
 import { PdfView } from '@/ui/PdfView';
@@ -24,7 +22,7 @@ import { Sheet } from '@/ui/Sheet';
 import { Text } from '@/ui/Text';
 import { useQueryOnce } from '@/ui/useQuery';
 import { useRouteId } from '@/ui/useRouteId';
-import { SignaturePad } from './SignaturePad';
+import { SignatureField } from './SignaturePad';
 
 const schema = signerSchema.extend({ drawing: z.custom<Drawing>(), consents: z.array(z.string()) });
 
@@ -37,15 +35,6 @@ const text = {
   confirm: { en: 'Confirm', fr: 'Confirmer' },
   read: { en: 'Read the whole quote', fr: 'Lire le devis en entier' },
 };
-
-function Pad(): ReactElement {
-  const [{ value }, , { setValue }] = useField<Drawing>('drawing');
-  return (
-    <SignaturePad value={value} onChange={(drawing) => void setValue(drawing)}>
-      <SubmitButton fill label={text.confirm} disabled={value.paths.length === 0} />
-    </SignaturePad>
-  );
-}
 
 function Signing({ offer }: { offer: Offer }): ReactElement {
   const ctx = useServices();
@@ -78,7 +67,7 @@ function Signing({ offer }: { offer: Offer }): ReactElement {
             <Text variant="label" colour="muted">
               {text.agreement}
             </Text>
-            <Pad />
+            <SignatureField label={text.confirm} />
           </>
         }
       >

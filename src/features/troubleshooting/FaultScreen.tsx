@@ -1,8 +1,10 @@
+import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { z } from 'zod';
 import type { DiagnosticEntry } from '@/domain/diagnostics';
 import { because } from '@/domain/fields';
 import { ProjectPicker } from '@/features/projects/ProjectPicker';
+import { common } from '@/i18n/common';
 import { dotted, type Message } from '@/i18n/message';
 import { getEntry, saveChecklist } from '@/services/catalogue/troubleshooting';
 import { formDraft } from '@/services/formDrafts';
@@ -10,6 +12,7 @@ import { CheckField } from '@/ui/form/choiceFields';
 import { Form } from '@/ui/form/Form';
 import { SubmitButton } from '@/ui/form/SubmitButton';
 import { Loaded } from '@/ui/Loaded';
+import { goBack } from '@/ui/navigation';
 import { Notice } from '@/ui/Notice';
 import { useOverlays } from '@/ui/overlays';
 import { Plate } from '@/ui/Plate';
@@ -46,6 +49,7 @@ const schema = z
 function Checklist({ entry }: { entry: DiagnosticEntry }): ReactElement {
   const ctx = useServices();
   const { toast } = useOverlays();
+  const { projectId: repairId } = useLocalSearchParams<{ projectId?: string }>();
   const [done, setDone] = useState<string[] | null>(null);
   const { id, title, fault, causes, checks } = entry;
   const draftKey = `checklist:${id}`;
@@ -63,14 +67,16 @@ function Checklist({ entry }: { entry: DiagnosticEntry }): ReactElement {
       draftKey={draftKey}
       initialValues={{ ticked: checks.map(() => false) }}
       onSubmit={({ ticked }) => {
-        setDone(checks.filter((_, index) => ticked[index]));
+        const made = checks.filter((_, index) => ticked[index]);
+        if (repairId) return save(repairId, made).then(() => goBack());
+        setDone(made);
         return false;
       }}
     >
       <Screen
         title={fault ? `${fault.brand} ${fault.code}` : text.symptom}
         subtitle={fault?.range}
-        footer={<SubmitButton label={text.save} />}
+        footer={<SubmitButton label={repairId ? common.save : text.save} />}
       >
         <Text variant="title">{title}</Text>
         <Notice text={text.general} />

@@ -1,6 +1,7 @@
 import Wrench from 'lucide-react-native/icons/wrench';
 import { useState, type ReactElement } from 'react';
 import { searchEntries } from '@/domain/diagnostics';
+import { fold } from '@/domain/search';
 import { dotted } from '@/i18n/message';
 import { getEntries } from '@/services/catalogue/troubleshooting';
 import { EmptyState } from '@/ui/EmptyState';
@@ -9,7 +10,7 @@ import { Loaded } from '@/ui/Loaded';
 import { Row } from '@/ui/Row';
 import { Screen } from '@/ui/Screen';
 import { SearchBar } from '@/ui/SearchBar';
-import { SplitView, type Selection } from '@/ui/SplitView';
+import { SplitView } from '@/ui/SplitView';
 import { TabStrip } from '@/ui/TabStrip';
 import { useQuery } from '@/ui/useQuery';
 import { FaultScreen } from './FaultScreen';
@@ -34,13 +35,22 @@ const text = {
   },
 };
 
-function EntryList({ selected, open }: Selection): ReactElement {
+interface Props {
+  /** The brand that its name starts with is chosen at first. */
+  equipment?: string;
+  selected: string | null;
+  onPick: (id: string) => unknown;
+}
+
+export function EntrySearch({ equipment = '', selected, onPick }: Props): ReactElement {
   const query = useQuery(getEntries);
   const [search, setSearch] = useState('');
-  const [brand, setBrand] = useState('');
+  const [chosen, setBrand] = useState<string | null>(null);
   const brands = [...new Set(query.data?.flatMap(({ fault }) => fault?.brand ?? []))].sort();
+  const brand = chosen ?? brands.find((name) => fold(equipment).startsWith(fold(name))) ?? '';
+
   return (
-    <Screen title={text.title} back={false} scroll={false}>
+    <>
       <SearchBar label={text.search} value={search} onChange={setSearch} />
       <TabStrip
         value={brand}
@@ -60,20 +70,27 @@ function EntryList({ selected, open }: Selection): ReactElement {
                 title={dotted(fault?.code ?? null, title)}
                 subtitle={fault ? dotted(fault.brand, fault.range) : undefined}
                 selected={id === selected}
-                onPress={() => open(id, { pathname: '/fault', params: { id } })}
+                onPress={() => onPick(id)}
               />
             )}
           />
         )}
       </Loaded>
-    </Screen>
+    </>
   );
 }
 
 export function TroubleshootingScreen(): ReactElement {
   return (
     <SplitView
-      list={(selection) => <EntryList {...selection} />}
+      list={({ selected, open }) => (
+        <Screen title={text.title} back={false} scroll={false}>
+          <EntrySearch
+            selected={selected}
+            onPick={(id) => open(id, { pathname: '/fault', params: { id } })}
+          />
+        </Screen>
+      )}
       detail={(id) => <FaultScreen id={id} />}
       placeholder={<EmptyState icon={Wrench} {...text.choose} />}
     />

@@ -21,10 +21,15 @@ export function saveChecklist(
   { fault, title }: DiagnosticEntry,
   done: readonly string[],
 ): Promise<void> {
-  const report = [
-    fault ? `${fault.brand} ${fault.code}, ${title}` : title,
-    ...done.map((check) => `• ${check}`),
-  ].join('\n');
+  const diagnosis = fault ? `${fault.brand} ${fault.code}, ${title}` : title;
+  const report = [diagnosis, ...done.map((check) => `• ${check}`)].join('\n');
   const event: Message = { en: `Troubleshooting: ${report}`, fr: `Dépannage : ${report}` };
-  return transact(ctx, (tx) => recordEvent(tx, projectId, event));
+  return transact(ctx, async (tx) => {
+    await tx.db
+      .updateTable('repairs')
+      .set({ diagnosis })
+      .where('projectId', '=', projectId)
+      .execute();
+    await recordEvent(tx, projectId, event);
+  });
 }

@@ -1,5 +1,6 @@
 import type { z } from 'zod';
 import {
+  blankFileSchema,
   brandFileSchema,
   filesOf,
   MANIFEST_PATH,
@@ -48,6 +49,7 @@ export async function updateCatalogue(
     if (held) return present.read(held.path);
     const bytes = await download(ctx, file.path, file.bytes);
     if ((await ctx.hashing.sha256(bytes)) !== file.sha256) throw unchanged(DAMAGED);
+    if (file === manifest.blank) return parse(blankFileSchema, bytes);
     return file === manifest.diagnostics
       ? parse(diagnosticsSchema, bytes)
       : parse(brandFileSchema, bytes);

@@ -10,6 +10,10 @@ import { listMedia } from '../media/media';
 import { removeMediaFiles } from '../media/mediaFiles';
 
 const text = {
+  signed: {
+    en: 'This customer has a signed form, which must be kept, so the file cannot be deleted.',
+    fr: 'Ce client a une fiche ou un procès-verbal signé, à conserver : il ne peut pas être supprimé.',
+  },
   invoiced: {
     en: 'This customer has an invoice, which the law requires you to keep, so the file cannot be deleted.',
     fr: 'Ce client a une facture, que la loi oblige à conserver : sa fiche ne peut pas être supprimée.',
@@ -78,6 +82,15 @@ export async function requireCustomerDeletable(ctx: Context, id: string): Promis
     await ctx.db.selectFrom('invoices').select('id').where('customerId', '=', id).executeTakeFirst()
   )
     throw new Refusal(text.invoiced);
+  if (
+    await ctx.db
+      .selectFrom('forms')
+      .select('id')
+      .where('customerId', '=', id)
+      .where('number', 'is not', null)
+      .executeTakeFirst()
+  )
+    throw new Refusal(text.signed);
 }
 
 /** Deletes the customer's projects too. */

@@ -4,6 +4,7 @@ import { catalogueSchema, type CatalogueTables } from './tables/catalogue';
 import { countersSchema, type CounterTables } from './tables/counters';
 import { customersSchema, type CustomerTables } from './tables/customers';
 import { equipmentSchema, type EquipmentTables } from './tables/equipment';
+import { formsSchema, type FormTables } from './tables/forms';
 import { invoicesSchema, type InvoiceTables } from './tables/invoices';
 import { projectsSchema, type ProjectTables } from './tables/projects';
 import { quotesSchema, type QuoteTables } from './tables/quotes';
@@ -20,7 +21,8 @@ export type Tables = StorageTables &
   EquipmentTables &
   SiteTables &
   QuoteTables &
-  InvoiceTables;
+  InvoiceTables &
+  FormTables;
 
 export type Db = Kysely<Tables>;
 
@@ -35,6 +37,7 @@ const baseline: Migration = [
   ...siteSchema,
   ...quotesSchema,
   ...invoicesSchema,
+  ...formsSchema,
 ];
 
 /** Migration n leads to format n. One that has been released is never edited. */

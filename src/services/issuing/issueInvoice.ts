@@ -1,4 +1,5 @@
 import type { IsoDate } from '@/domain/dates';
+import { requireReal } from '@/domain/example';
 import { KIND_NAMES, type DocumentReference, type FrozenInvoice } from '@/domain/frozenDocument';
 import { Refusal } from '@/domain/refusal';
 import { formatDate } from '@/i18n/format';
@@ -11,6 +12,7 @@ import { requireLicence } from '../licence/licence';
 import { peekNumber, takeNumber } from '../numbering';
 import { renderPdf } from '../pdf';
 import { recordEvent } from '../projects/projects';
+import { inTurn } from './inTurn';
 
 const text = {
   clockBehind: (last: IsoDate): Message => ({
@@ -38,6 +40,7 @@ async function issueNow(
   ctx: Context,
   { draft, alongside, afterwards, ...links }: Issue,
 ): Promise<string> {
+  requireReal(links.projectId);
   await requireLicence(ctx, { need: 'documents' });
   const issueDate = today(ctx);
   const last = await ctx.db
@@ -79,17 +82,10 @@ async function issueNow(
   });
 }
 
-const queues = new WeakMap<Context['db'], Promise<unknown>>();
-
 /**
  * The one way that an invoice or a credit note comes to exist. The PDF is rendered first, with the
- * number to come, so issues wait their turn; one short transaction then stores everything.
+ * number to come; one short transaction then stores everything.
  */
 export function issueInvoice(ctx: Context, issue: Issue): Promise<string> {
-  const issued = (queues.get(ctx.db) ?? Promise.resolve()).then(() => issueNow(ctx, issue));
-  queues.set(
-    ctx.db,
-    issued.catch(() => undefined),
-  );
-  return issued;
+  return inTurn(ctx, () => issueNow(ctx, issue));
 }

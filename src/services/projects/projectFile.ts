@@ -16,11 +16,26 @@ import { getProject } from './projects';
 export interface ProjectFile {
   project: Project;
   customer: Customer;
+  isRepair: boolean;
+}
+
+export async function isRepair(ctx: Context, projectId: string | null): Promise<boolean> {
+  return (
+    (await ctx.db
+      .selectFrom('repairs')
+      .select('projectId')
+      .where('projectId', '=', projectId)
+      .executeTakeFirst()) !== undefined
+  );
 }
 
 export async function getProjectFile(ctx: Context, id: string): Promise<ProjectFile> {
   const project = await getProject(ctx, id);
-  return { project, customer: await getCustomer(ctx, project.customerId) };
+  return {
+    project,
+    customer: await getCustomer(ctx, project.customerId),
+    isRepair: await isRepair(ctx, id),
+  };
 }
 
 /** Amounts are with tax. */

@@ -1,10 +1,11 @@
 import type { CustomerDetails } from '@/domain/customer';
 import type { ProjectDetails } from '@/domain/project';
 import { Refusal } from '@/domain/refusal';
-import { now, transact, type Context } from '../context';
+import { now, today, transact, type Context } from '../context';
 import { createCustomer } from '../customers/customers';
 import { listMedia } from '../media/media';
 import { removeMediaFiles } from '../media/mediaFiles';
+import { installUnits } from '../units/units';
 import { createProject, recordEvent } from './projects';
 
 const text = {
@@ -12,8 +13,8 @@ const text = {
   reopened: { en: 'Project reopened', fr: 'Chantier rouvert' },
   installed: { en: 'Equipment installed', fr: 'Matériel installé' },
   signed: {
-    en: 'This project has a signed quote or an invoice, which must be kept. Close the project instead.',
-    fr: 'Ce chantier a un devis signé ou une facture, à conserver. Clôturez plutôt le chantier.',
+    en: 'This project has a signed document or an invoice, which must be kept. Close the project instead.',
+    fr: 'Ce chantier a un document signé ou une facture, à conserver. Clôturez plutôt le chantier.',
   },
 };
 
@@ -44,6 +45,7 @@ export function moveProject(
   }[move];
   return transact(ctx, async (tx) => {
     await tx.db.updateTable('projects').set(change).where('id', '=', id).execute();
+    if (move === 'installed') await installUnits(tx, id, today(tx));
     await recordEvent(tx, id, text[move]);
   });
 }
@@ -60,7 +62,13 @@ export async function requireProjectDeletable(ctx: Context, id: string): Promise
     .select('id')
     .where('projectId', '=', id)
     .executeTakeFirst();
-  if (signed ?? invoice) throw new Refusal(text.signed);
+  const form = await ctx.db
+    .selectFrom('forms')
+    .select('id')
+    .where('projectId', '=', id)
+    .where('number', 'is not', null)
+    .executeTakeFirst();
+  if (signed ?? invoice ?? form) throw new Refusal(text.signed);
 }
 
 export async function deleteProject(ctx: Context, id: string): Promise<void> {

@@ -30,7 +30,7 @@ test('an invoice, cancelled or not, protects its customer and project; others go
   const kept = await seedSigned(ctx);
   await creditInvoice(ctx, kept.invoiceId);
   await expect(deleteCustomer(ctx, kept.customerId)).rejects.toThrow(/has an invoice/);
-  await expect(deleteProject(ctx, kept.projectId)).rejects.toThrow(/signed quote/);
+  await expect(deleteProject(ctx, kept.projectId)).rejects.toThrow(/signed document or an invoice/);
   expect(await getProjectTotals(ctx, kept.projectId)).toMatchObject({
     signed: 120000,
     invoiced: 0,

@@ -5,6 +5,7 @@ import type { Quote } from '@/domain/quote';
 import { getBlob, putBlob } from '../blobs';
 import { now, type Context } from '../context';
 import { fromJson, toJson } from '../db/columns';
+import { freezeAnnexes } from '../forms/frozenForms';
 import { pdfFile, renderPdf, type DocumentFile } from '../pdf';
 import type { Bytes } from '../ports';
 import { getParties } from '../projects/parties';
@@ -21,7 +22,10 @@ export interface QuoteCopy {
 /** The quote as it would print now. */
 export async function freezeQuote(ctx: Context, quote: Quote): Promise<FrozenQuote> {
   const sizing = quote.content.withSizingNote ? await getSizingNote(ctx, quote.projectId) : null;
-  return frozenQuote(quote, await getParties(ctx, quote.projectId), sizing);
+  return frozenQuote(quote, await getParties(ctx, quote.projectId), {
+    sizing,
+    annexes: await freezeAnnexes(ctx, quote),
+  });
 }
 
 export async function storeCopy(

@@ -85,6 +85,7 @@ export async function newContent(ctx: Context, projectId: string): Promise<Quote
     waste: '',
     orderNo: '',
     withSizingNote: false,
+    annexes: [],
   };
 }
 

@@ -48,6 +48,8 @@ interface Props<Values, Parsed> {
   initialValues: NoInfer<Values>;
   /** Returning false keeps the draft: the user backed out of a question. */
   onSubmit?: (parsed: Parsed, typed: Values) => unknown;
+  /** Called at each change, with the values as typed. */
+  onChange?: (typed: Values) => void;
   /** For forms that save as they change: called at each change that leaves the form valid. */
   onValidChange?: (parsed: Parsed) => void;
   /** Keeps what is typed under this name until it is submitted, through a back gesture or a kill. */
@@ -79,6 +81,7 @@ function LiveForm<Values extends FormikValues, Parsed>(
   });
 
   const changed = useEffectEvent((values: Values) => {
+    props.onChange?.(values);
     const parsed = onValidChange && schema.safeParse(values);
     if (parsed?.success) onValidChange?.(parsed.data);
     if (!draftKey) return;

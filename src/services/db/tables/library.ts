@@ -18,15 +18,23 @@ const starterKits = [
     ('pipe', 'supply', 'Liaison frigorifique isolée et câble', 'liaison frigorifique isolee et cable', 'm', 2500),
     ('trunking', 'supply', 'Goulotte', 'goulotte', 'm', 1500),
     ('drain', 'supply', 'Évacuation des condensats', 'evacuation des condensats', 'm', 500),
-    ('bracket', 'supply', 'Support du groupe et plots antivibratiles', 'support du groupe et plots antivibratiles', 'u', 8000))`,
+    ('bracket', 'supply', 'Support du groupe et plots antivibratiles', 'support du groupe et plots antivibratiles', 'u', 8000),
+    ('travel', 'labour', 'Déplacement', 'deplacement', 'forfait', 5000),
+    ('repair', 'labour', 'Main-d’œuvre de dépannage', 'main d oeuvre de depannage', 'h', 6000),
+    ('leak', 'labour', 'Recherche et réparation de fuite', 'recherche et reparation de fuite', 'forfait', 15000),
+    ('fluid', 'supply', 'Fluide frigorigène', 'fluide frigorigene', 'kg', 10000))`,
   `INSERT INTO kits VALUES
     ('outdoor', 'Pose d’un groupe extérieur', '["single","multi"]'),
     ('wall', 'Pose d’une unité murale ou d’une console', '["wall","console","floor"]'),
-    ('ceiling', 'Pose d’une cassette ou d’un gainable', '["cassette","ducted"]')`,
+    ('ceiling', 'Pose d’une cassette ou d’un gainable', '["cassette","ducted"]'),
+    ('call', 'Dépannage', '[]'),
+    ('topUp', 'Fuite et appoint de fluide', '[]')`,
   `INSERT INTO kitParts VALUES
     ('outdoor', 0, 'labour', '3'), ('outdoor', 1, 'bracket', '1'), ('outdoor', 2, 'commissioning', '1'),
     ('wall', 0, 'labour', '3'), ('wall', 1, 'pipe', '5'), ('wall', 2, 'trunking', '3'), ('wall', 3, 'drain', '4'),
-    ('ceiling', 0, 'labour', '6'), ('ceiling', 1, 'pipe', '8'), ('ceiling', 2, 'drain', '6')`,
+    ('ceiling', 0, 'labour', '6'), ('ceiling', 1, 'pipe', '8'), ('ceiling', 2, 'drain', '6'),
+    ('call', 0, 'travel', '1'), ('call', 1, 'repair', '1'),
+    ('topUp', 0, 'travel', '1'), ('topUp', 1, 'leak', '1'), ('topUp', 2, 'fluid', '0.5')`,
 ];
 
 export const librarySchema = [

@@ -1,0 +1,1 @@
+export { FluidsScreen as default } from '@/features/forms/FluidsScreen';

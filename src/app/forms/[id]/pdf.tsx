@@ -1,0 +1,1 @@
+export { FormPdfScreen as default } from '@/features/forms/FormScreen';

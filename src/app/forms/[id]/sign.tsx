@@ -1,0 +1,1 @@
+export { FormSignScreen as default } from '@/features/forms/FormSignScreen';
