@@ -3,7 +3,7 @@ import { defineConfig } from 'vitest/config';
 
 const folder = (name: string): string => fileURLToPath(new URL(name, import.meta.url));
 
-export default defineConfig({
+export default defineConfig(({ mode }) => ({
   resolve: { alias: { '@': folder('src'), '@tests': folder('tests') } },
   test: {
     include: [
@@ -12,6 +12,6 @@ export default defineConfig({
     exclude: ['**/*.phone.test.ts'],
     env: { TZ: 'Europe/Paris' },
     setupFiles: ['tests/support/seedProperties.ts'],
-    testTimeout: 60_000,
+    testTimeout: mode === 'soak' ? 3_600_000 : 120_000,
   },
-});
+}));

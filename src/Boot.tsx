@@ -7,6 +7,7 @@ import { AppState } from 'react-native';
 import { ports } from '@/platform/ports';
 import type { Context } from '@/services/context';
 import { getLicenceStatus } from '@/services/licence/licence';
+import { syncPurchases, watchStore } from '@/services/licence/store';
 import { openContext } from '@/services/openContext';
 import { preferences } from '@/services/preferences';
 import { Appearance } from '@/ui/Appearance';
@@ -27,7 +28,12 @@ async function start(): Promise<Context> {
   const ctx = await openContext(ports);
   await Promise.all([fonts, getLicenceStatus(ctx)]);
   // Days pass in the background: the trial's count and expired quotes are read again.
-  AppState.addEventListener('change', (state) => state === 'active' && ctx.changes.notify());
+  AppState.addEventListener('change', (state) => {
+    if (state !== 'active') return;
+    ctx.changes.notify();
+    void syncPurchases(ctx);
+  });
+  void watchStore(ctx);
   return ctx;
 }
 

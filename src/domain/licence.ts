@@ -74,8 +74,20 @@ export function licenceStatus(licence: Licence, now: Date): LicenceStatus {
   const trialDaysLeft = Math.max(0, TRIAL_DAYS - daysUsed);
   if (!licence.lifetimeOwned)
     return { tier: trialDaysLeft > 0 ? 'trial' : 'expired', trialDaysLeft };
-  const pro = licence.proActiveUntil !== null && now < new Date(licence.proActiveUntil);
+  const pro =
+    licence.proActiveUntil !== null &&
+    now < new Date(licence.proActiveUntil) &&
+    licence.lastSeen <= localDate(new Date(licence.proActiveUntil));
   return { tier: pro ? 'pro' : 'lifetime', trialDaysLeft };
+}
+
+export const proNeedsLifetime = {
+  en: 'Pro needs the one-time purchase first.',
+  fr: 'L’abonnement Pro demande d’abord l’achat unique.',
+};
+
+export function ownsLifetime({ tier }: LicenceStatus): boolean {
+  return tier === 'lifetime' || tier === 'pro';
 }
 
 /** The whole licence policy. */

@@ -53,15 +53,17 @@ export function totalsOfRates(byRate: RateTotal[]): Totals {
   return { byRate, totalHt, totalVat, totalTtc: sum([totalHt, totalVat]) };
 }
 
+function highestFirst(rates: readonly VatRate[]): VatRate[] {
+  return [...new Set(rates)].sort((a, b) => Number(b) - Number(a));
+}
+
 function taxed(rate: VatRate, base: Cents): RateTotal {
   return { rate, base, vat: percentOf(base, rate) };
 }
 
 /** The totals of every editor, list, PDF and XML. VAT is rounded once per rate. */
 export function computeTotals(lines: readonly Priced[], discountHt: Cents = ZERO): Totals {
-  const rates = [...new Set(lines.map((line) => line.vatRate))].sort(
-    (a, b) => Number(b) - Number(a),
-  );
+  const rates = highestFirst(lines.map((line) => line.vatRate));
   const bases = rates.map((rate) => sum(lines.filter((line) => line.vatRate === rate).map(lineHt)));
   const discounts = share(
     discountHt,
@@ -95,14 +97,13 @@ export function depositTotals(whole: Totals, deposit: Deposit): Totals {
 
 /** `whole` less `part`, per rate, in base and in VAT, so that the two add up to the cent. */
 export function remainingTotals(whole: Totals, part: Totals): Totals {
+  const at = ({ byRate }: Totals, rate: VatRate): RateTotal =>
+    byRate.find((each) => each.rate === rate) ?? { rate, base: ZERO, vat: ZERO };
   return totalsOfRates(
-    whole.byRate.map(({ rate, base, vat }) => {
-      const taken = part.byRate.find((other) => other.rate === rate);
-      return {
-        rate,
-        base: subtract(base, taken?.base ?? ZERO),
-        vat: subtract(vat, taken?.vat ?? ZERO),
-      };
-    }),
+    highestFirst([...whole.byRate, ...part.byRate].map(({ rate }) => rate)).map((rate) => ({
+      rate,
+      base: subtract(at(whole, rate).base, at(part, rate).base),
+      vat: subtract(at(whole, rate).vat, at(part, rate).vat),
+    })),
   );
 }

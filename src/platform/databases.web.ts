@@ -20,6 +20,8 @@ function becomeOwningTab(): Promise<void> {
     navigator.locks
       .request('hvac-quoting-database', { signal: AbortSignal.timeout(LOCK_WAIT_MS) }, () => {
         owningTab = true;
+        // Without this, a browser that is short of space may erase the data.
+        void navigator.storage.persist();
         resolve();
         return new Promise(() => undefined);
       })

@@ -1,5 +1,7 @@
+import { createReadStream } from 'node:fs';
 import { readFile, stat } from 'node:fs/promises';
 import { basename } from 'node:path';
+import { ReadableStream } from 'node:stream/web';
 import type { FilePicker, PickedFile } from '@/services/ports';
 
 export async function fileAt(path: string): Promise<PickedFile> {
@@ -7,6 +9,7 @@ export async function fileAt(path: string): Promise<PickedFile> {
     name: basename(path),
     size: (await stat(path)).size,
     read: async () => new Uint8Array(await readFile(path)),
+    open: async () => ReadableStream.from(createReadStream(path)) as never,
   };
 }
 

@@ -1,26 +1,36 @@
-import type { Outbox, OutgoingFile } from '@/services/ports';
+import type { Outbox } from '@/services/ports';
 
-const urlOf = ({ bytes, mimeType }: OutgoingFile): string =>
-  URL.createObjectURL(new Blob([bytes], { type: mimeType }));
+function download(name: string, content: Blob): void {
+  const link = Object.assign(document.createElement('a'), {
+    href: URL.createObjectURL(content),
+    download: name,
+  });
+  link.click();
+  URL.revokeObjectURL(link.href);
+}
 
 export const outbox: Outbox = {
   async share(files, note) {
-    const letter = note && {
-      name: 'message.txt',
-      mimeType: 'text/plain',
-      bytes: new TextEncoder().encode(`${note.subject}\n\n${note.body}`),
-    };
-    for (const file of letter ? [...files, letter] : files) {
-      const link = Object.assign(document.createElement('a'), {
-        href: urlOf(file),
-        download: file.name,
-      });
-      link.click();
-      URL.revokeObjectURL(link.href);
-    }
+    for (const { name, bytes, mimeType } of files)
+      download(name, new Blob([bytes], { type: mimeType }));
+    if (note)
+      download(
+        'message.txt',
+        new Blob([`${note.subject}\n\n${note.body}`], { type: 'text/plain' }),
+      );
   },
+
+  // It goes through a file, since a blob that is built in memory has a size limit.
+  async shareStream({ name }, stream) {
+    const file = await (
+      await navigator.storage.getDirectory()
+    ).getFileHandle('outgoing', { create: true });
+    await stream.pipeTo(await file.createWritable());
+    download(name, await file.getFile());
+  },
+
   // expo-print would print the app's own page on web, so the browser's PDF viewer gets the file.
-  async print(pdf) {
-    window.open(urlOf(pdf));
+  async print({ bytes, mimeType }) {
+    window.open(URL.createObjectURL(new Blob([bytes], { type: mimeType })));
   },
 };

@@ -10,11 +10,14 @@ import { fonts } from './fonts.node';
 import { hashing } from './hashing.node';
 import { images } from './images.node';
 import { createOutbox } from './outbox.node';
+import { createSimulatedStore } from './simulatedStore';
 import { createVault } from './vault.node';
 
 /** A device whose storage is one existing folder, for tools and tests. */
 export function createPorts(folder: string, catalogueUrl: string | null = null): Ports {
+  const vault = createVault(folder);
   return {
+    billing: createSimulatedStore(vault),
     catalogueHost: createCatalogueHost(catalogueUrl),
     clock,
     contacts,
@@ -25,6 +28,6 @@ export function createPorts(folder: string, catalogueUrl: string | null = null):
     hashing,
     images,
     outbox: createOutbox(join(folder, 'outbox')),
-    vault: createVault(folder),
+    vault,
   };
 }

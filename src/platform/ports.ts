@@ -1,4 +1,5 @@
 import type { Ports } from '@/services/ports';
+import { billing } from './billing';
 import { catalogueHost } from './catalogueHost';
 import { clock } from './clock';
 import { contacts } from './contacts';
@@ -13,6 +14,7 @@ import { vault } from './vault';
 
 /** Metro takes the `.web.ts` side of a port where there is one. The others serve web too. */
 export const ports: Ports = {
+  billing,
   catalogueHost,
   clock,
   contacts,

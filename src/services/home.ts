@@ -2,6 +2,7 @@ import { isOnboarded, type Company } from '@/domain/company';
 import type { InstalledUnit } from '@/domain/installedUnit';
 import type { LicenceStatus } from '@/domain/licence';
 import type { QuoteStatus } from '@/domain/quote';
+import { countNotBackedUp } from './backup/contents';
 import { getCompany, onboarding } from './company/company';
 import type { Context } from './context';
 import { countQuotes, type DocumentSummary } from './documents/documentLists';
@@ -20,6 +21,7 @@ export interface Home {
   quoteCounts: Partial<Record<QuoteStatus, number>>;
   projects: ProjectSummary[];
   toChase: DocumentSummary[];
+  notBackedUp: number;
   checksDue: InstalledUnit[];
 }
 
@@ -31,6 +33,7 @@ export async function getHome(ctx: Context): Promise<Home> {
     licence: await getLicenceStatus(ctx),
     quoteCounts: await countQuotes(ctx),
     projects: await listProjects(ctx, { limit: RECENT_PROJECTS }),
+    notBackedUp: await countNotBackedUp(ctx),
     toChase: await listToChase(ctx),
     checksDue: await listChecksDue(ctx, CHECKS_SHOWN),
   };

@@ -13,7 +13,7 @@ const text = {
   },
 };
 
-async function nextInSeries(ctx: Context, series: Series, year: number): Promise<number> {
+export async function nextInSeries(ctx: Context, series: Series, year: number): Promise<number> {
   const counter = await ctx.db
     .selectFrom('counters')
     .select('next')
@@ -23,7 +23,7 @@ async function nextInSeries(ctx: Context, series: Series, year: number): Promise
   return counter?.next ?? 1;
 }
 
-function formatDocumentNumber(series: Series, year: number, rank: number): string {
+export function formatDocumentNumber(series: Series, year: number, rank: number): string {
   return `${series}-${year}-${String(rank).padStart(4, '0')}`;
 }
 

@@ -1,5 +1,6 @@
 // What the services need from a device. `src/platform` has a phone, a web and a Node side of each.
 import type { Address } from '@/domain/address';
+import type { Product, Purchase } from '@/domain/purchases';
 import type { Fonts } from './fonts';
 
 export type Bytes = Uint8Array<ArrayBuffer>;
@@ -44,6 +45,8 @@ export interface OutgoingFile {
 export interface Outbox {
   /** Opens the share sheet, or downloads on web. Whether anything was sent cannot be known. */
   share(files: readonly OutgoingFile[], note?: { subject: string; body: string }): Promise<void>;
+  /** Shares a file too large to hold in memory, once all of it is written. */
+  shareStream(file: Omit<OutgoingFile, 'bytes'>, stream: ReadableStream<Bytes>): Promise<void>;
   print(pdf: OutgoingFile): Promise<void>;
 }
 
@@ -102,6 +105,7 @@ export interface PickedFile {
   name: string;
   size: number;
   read(): Promise<Bytes>;
+  open(): Promise<ReadableStream<Bytes>>;
 }
 
 export interface FilePicker {
@@ -109,7 +113,28 @@ export interface FilePicker {
   pick(): Promise<PickedFile | null>;
 }
 
+export interface StorePurchase extends Purchase {
+  /** Tells the store that it is saved. Google refunds a purchase after three days without this. */
+  acknowledge(): Promise<void>;
+}
+
+/** Each price as the store writes it. */
+export type StoreOffers = Partial<Record<Product, string>>;
+
+export interface Billing {
+  simulated: boolean;
+  offers(): Promise<StoreOffers>;
+  buy(product: Product): Promise<StorePurchase[] | 'cancelled'>;
+  purchases(): Promise<StorePurchase[]>;
+  /** Like `purchases`, but it may ask the user to sign in. */
+  restore(): Promise<StorePurchase[]>;
+  listen(onPurchase: (purchase: StorePurchase) => void): void;
+  /** Opens the store's own page for the subscription. */
+  manage(): Promise<void>;
+}
+
 export interface Ports {
+  billing: Billing;
   catalogueHost: CatalogueHost;
   clock: Clock;
   contacts: Contacts;

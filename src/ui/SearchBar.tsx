@@ -1,5 +1,5 @@
 import Search from 'lucide-react-native/icons/search';
-import type { ReactElement, ReactNode } from 'react';
+import { startTransition, useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import type { Label } from '@/i18n/message';
 import { Input } from './Input';
@@ -8,15 +8,23 @@ import { space } from './tokens';
 
 interface Props {
   label: Label;
-  value: string;
+  /** Called as a transition: the key shows at once, and the list follows. */
   onChange: (value: string) => void;
+  autoFocus?: boolean;
   /** Filters, under the box. */
   children?: ReactNode;
 }
 
 /** The strip above a List. */
-export function SearchBar({ label, value, onChange, children }: Props): ReactElement {
+export function SearchBar({ label, onChange, autoFocus, children }: Props): ReactElement {
   const styles = useStyles();
+  const [typed, setTyped] = useState('');
+
+  function change(value: string): void {
+    setTyped(value);
+    startTransition(() => onChange(value));
+  }
+
   return (
     <View style={styles.bar}>
       <Input
@@ -24,8 +32,9 @@ export function SearchBar({ label, value, onChange, children }: Props): ReactEle
         hideLabel
         placeholder={label}
         icon={Search}
-        value={value}
-        onChangeText={onChange}
+        value={typed}
+        onChangeText={change}
+        autoFocus={autoFocus}
         inputMode="search"
         autoCorrect={false}
         autoCapitalize="none"

@@ -16,7 +16,8 @@ import { space } from './tokens';
 
 interface Props extends BodyProps {
   title: Label;
-  onClose: () => void;
+  /** Without it, the user cannot close the sheet. */
+  onClose?: () => unknown;
 }
 
 /** A panel over the screen, open for as long as it is rendered. It steps aside for the paywall. */
@@ -32,7 +33,7 @@ export function Sheet({ title, onClose, ...body }: Props): ReactElement | null {
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={t(title)}
-      onRequestClose={onClose}
+      onRequestClose={() => void onClose?.()}
       supportedOrientations={['portrait', 'landscape']}
     >
       <AboveKeyboard
@@ -47,7 +48,7 @@ export function Sheet({ title, onClose, ...body }: Props): ReactElement | null {
             <Text role="heading" variant="title" fill>
               {title}
             </Text>
-            <IconButton label={common.close} icon={X} onPress={onClose} />
+            {onClose && <IconButton label={common.close} icon={X} onPress={onClose} />}
           </View>
           <AboveTabBarContext value={wide}>
             <Body {...body} />

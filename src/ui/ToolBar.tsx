@@ -17,7 +17,7 @@ export function ToolBar<Value extends string>({
   const styles = useStyles();
   const t = useT();
   return (
-    <View role="radiogroup" aria-label={t(label)} style={styles.bar}>
+    <View role="radiogroup" testID="unscaled" aria-label={t(label)} style={styles.bar}>
       {options.map((option) => {
         const checked = option.value === value;
         const ink = checked ? 'plate' : 'ink';

@@ -84,6 +84,24 @@ test('acceptance 4: a fourth indoor unit without Pro opens the paywall', async (
   await pickSet(page, 'Daikin', '3MXM68A8', ['FTXM20A', 'FTXM20A', 'FTXM20A']);
   await button(page, 'Add an indoor unit').click();
   await expect(shown(page, 'The fourth and fifth indoor units come with Pro.')).toBeVisible();
+
+  await button(page, /^Buy for/).click();
+  await button(page, /^Subscribe for/).click();
+  await button(page, 'Add an indoor unit').click();
+  await pickModel(page, 'FTXM20A');
+  await expect(marked(page, 'verdict')).toContainText('Incompatible');
+});
+
+test('acceptance 5: without the one-time purchase Pro is disabled, with the reason', async ({
+  page,
+}) => {
+  await page.goto('/');
+  await button(page, 'Later').click();
+  await button(page, '14 trial days left').click();
+  await expect(button(page, /^Buy for/)).toBeEnabled();
+  await expect(button(page, /^Subscribe/)).toBeDisabled();
+  await expect(shown(page, 'Pro needs the one-time purchase first.')).toBeVisible();
+  await expect(shown(page, 'this one is simulated')).toBeVisible();
 });
 
 test('acceptance 6: quote totals', async ({ page }) => {
@@ -139,5 +157,8 @@ test('acceptance 12: on day 15 a quote is viewable, and editing opens the paywal
   await page.goto(quote);
   await expect(marked(page, 'total-ttc')).toHaveText('1200.00 €');
   await button(page, 'Edit').click();
-  await expect(shown(page, 'needs the one-time purchase')).toBeVisible();
+  await expect(shown(page, 'The trial has ended. Creating')).toBeVisible();
+
+  await button(page, /^Buy for/).click();
+  await expect(button(page, 'Free line')).toBeVisible();
 });

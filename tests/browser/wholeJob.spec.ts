@@ -8,6 +8,7 @@ import {
   pickSet,
   startJob,
 } from './steps/job';
+import { referenceJob } from './steps/referenceJob';
 import { addRoom } from './steps/rooms';
 
 test('the whole job survives a reload, and calls no other server @both', async ({
@@ -84,4 +85,10 @@ test('the whole job survives a reload, and calls no other server @both', async (
   expect(
     requests.filter((request) => !request.replace('blob:', '').startsWith(`GET ${baseURL}/`)),
   ).toEqual([]);
+});
+
+test('the reference job takes 30 taps at most @both', async ({ page }) => {
+  await onboard(page);
+  expect(await referenceJob(page)).toBeLessThanOrEqual(30);
+  await expect(marked(page, 'line').first()).toContainText('multisplit');
 });

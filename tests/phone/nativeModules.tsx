@@ -1,13 +1,19 @@
 // Stand-ins for native code, which cannot run here. The ports' phone sides run for real above them.
 import { createHash, randomUUID } from 'node:crypto';
+import { mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
 import { DatabaseSync } from 'node:sqlite';
 import { NativeModules } from 'react-native';
+
+const folder = mkdtempSync(join(tmpdir(), 'hvac-phone-'));
+afterAll(() => rmSync(folder, { recursive: true }));
 
 // op-sqlite's own JavaScript runs over real SQLite. Like the native side, it returns bare buffers.
 NativeModules.OPSQLite = { getConstants: () => ({}) };
 globalThis.__OPSQLiteProxy = {
-  open() {
-    const db = new DatabaseSync(':memory:');
+  open({ name }) {
+    const db = new DatabaseSync(join(folder, name));
     const toCell = (value) => (ArrayBuffer.isView(value) ? Uint8Array.from(value).buffer : value);
     const toRow = (row) =>
       Object.fromEntries(Object.entries(row).map(([name, value]) => [name, toCell(value)]));
@@ -79,3 +85,13 @@ jest.mock('@legendapp/list/react-native', () => {
   return { LegendList: (props) => <FlatList {...props} initialNumToRender={200} /> };
 });
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
+
+jest.mock('../../node_modules/expo-iap/build/ExpoIapModule', () => {
+  const { nativeModule } = jest.requireActual('./fakeStore');
+  return {
+    __esModule: true,
+    default: nativeModule,
+    getNativeModule: () => nativeModule,
+    NATIVE_ERROR_CODES: {},
+  };
+});

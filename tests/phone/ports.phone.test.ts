@@ -71,11 +71,20 @@ test('the address book gives a contact, a cancel or a refusal', async () => {
 
 test('a refused camera says so, and the library needs no permission', async () => {
   requestCameraPermissionsAsync.mockResolvedValue({ granted: false });
-  launchImageLibraryAsync.mockResolvedValue({ assets: [{ uri: 'file:///logo.png' }] });
-  expect([await ports.images.pick('camera'), await ports.images.pick('library')]).toEqual([
+  launchImageLibraryAsync.mockResolvedValue({
+    assets: [
+      { uri: 'file:///logo.png', mimeType: 'image/png' },
+      { uri: 'file:///site.heic', mimeType: 'image/heic' },
+    ],
+  });
+  expect([await ports.images.pick('camera'), await ports.images.pick('library', true)]).toEqual([
     'denied',
-    ['file:///logo.png'],
+    [
+      { uri: 'file:///logo.png', opaque: false },
+      { uri: 'file:///site.heic', opaque: true },
+    ],
   ]);
+  expect(launchImageLibraryAsync.mock.calls[0][0].allowsMultipleSelection).toBe(true);
 });
 
 test('a transparent picture is put on white before it becomes a JPEG', async () => {
@@ -87,7 +96,7 @@ test('a transparent picture is put on white before it becomes a JPEG', async () 
     release() {},
     renderAsync: async () => ({ release() {}, saveAsync }),
   });
-  await ports.images.toJpeg('file:///logo.png', 600);
+  await ports.images.toJpeg({ uri: 'file:///logo.png', opaque: false }, 600);
   const [flattened, limits] = ImageManipulator.manipulate.mock.calls[1];
   const png = Uint8Array.from(Buffer.from(flattened.split(',')[1], 'base64'));
   expect([...new Uint8Array(UPNG.toRGBA8(UPNG.decode(png.buffer))[0], 0, 8)]).toEqual([

@@ -1,11 +1,13 @@
-import { mkdtempSync, rmSync } from 'node:fs';
+import { cpSync, mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { onTestFinished } from 'vitest';
 import { createPorts } from '@/platform/ports.node';
 import { saveCompany } from '@/services/company/company';
+import { buy } from '@/services/licence/store';
 import { openContext } from '@/services/openContext';
 import type { Ports } from '@/services/ports';
+import { images } from './pictures';
 import { company } from './records';
 
 interface Options {
@@ -13,7 +15,9 @@ interface Options {
   licence?: 'trial' | 'lifetime' | 'pro';
   onboarded?: boolean;
   ports?: Partial<Ports>;
-  /** May throw, to make that statement fail. */
+  /** Starts from a copy of another device's folder. */
+  copyOf?: string;
+  /** May throw, to make that statement fail. A file write comes as "WRITE name". */
   beforeStatement?: (sql: string) => void;
 }
 
@@ -23,9 +27,11 @@ export async function openDevice({
   licence = 'lifetime',
   onboarded = true,
   ports,
+  copyOf,
   beforeStatement,
 }: Options = {}) {
   const folder = mkdtempSync(join(tmpdir(), 'hvac-'));
+  if (copyOf) cpSync(copyOf, folder, { recursive: true });
   let time = new Date(at);
   const node = createPorts(folder);
   const databases: Ports['databases'] = {
@@ -40,28 +46,31 @@ export async function openDevice({
       };
     },
   };
+  const files: Ports['files'] = {
+    ...node.files,
+    async write(within, name, bytes) {
+      beforeStatement?.(`WRITE ${name}`);
+      return node.files.write(within, name, bytes);
+    },
+  };
   const ctx = await openContext({
     ...node,
     databases,
+    files,
+    images,
     clock: { ...node.clock, now: () => time },
     ...ports,
   });
-  onTestFinished(async () => {
+  async function close() {
     await ctx.db.destroy();
-    rmSync(folder, { recursive: true });
-  });
-  if (licence !== 'trial') {
-    const proActiveUntil = licence === 'pro' ? '2099-01-01T00:00:00.000Z' : null;
-    await ctx.vault.set(
-      'licence',
-      JSON.stringify({
-        trialStart: '2026-01-01',
-        lastSeen: '2026-01-01',
-        lifetimeOwned: true,
-        proActiveUntil,
-      }),
-    );
+    rmSync(folder, { recursive: true, force: true });
   }
-  if (onboarded) await saveCompany(ctx, company);
-  return { ctx, folder, setTime: (instant: string) => void (time = new Date(instant)) };
+  onTestFinished(close);
+
+  if (!copyOf) {
+    if (licence !== 'trial') await buy(ctx, 'lifetime');
+    if (licence === 'pro') await buy(ctx, 'pro');
+    if (onboarded) await saveCompany(ctx, company);
+  }
+  return { ctx, folder, close, setTime: (instant: string) => void (time = new Date(instant)) };
 }

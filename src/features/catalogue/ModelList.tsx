@@ -35,7 +35,7 @@ export function ModelList({ models, onPick, selected, beforeSearch }: Props): Re
   const range = ranges.includes(chosen) ? chosen : '';
   return (
     <>
-      <SearchBar label={text.search} value={search} onChange={setSearch} />
+      <SearchBar label={text.search} onChange={setSearch} />
       {ranges.length > 1 && (
         <TabStrip
           value={range}

@@ -14,6 +14,7 @@ import { Notice } from '@/ui/Notice';
 import { Screen } from '@/ui/Screen';
 import { useServices } from '@/ui/services';
 import { useQueryOnce } from '@/ui/useQuery';
+import { RestoreButton } from '../backup/RestoreButton';
 import { CompanyFields } from './CompanyFields';
 
 export const profileTitle = { en: 'Company profile', fr: 'Profil de l’entreprise' };
@@ -63,6 +64,7 @@ export function CompanyScreen({ welcome = false }: { welcome?: boolean }): React
             }
           >
             {welcome && <Notice text={text.why} />}
+            {welcome && <RestoreButton />}
             <CompanyFields />
           </Screen>
         </Form>

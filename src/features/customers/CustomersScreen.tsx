@@ -1,21 +1,18 @@
-import Building from 'lucide-react-native/icons/building';
 import Plus from 'lucide-react-native/icons/plus';
-import User from 'lucide-react-native/icons/user';
 import Users from 'lucide-react-native/icons/users';
 import { useState, type ReactElement } from 'react';
 import { common } from '@/i18n/common';
-import { dotted } from '@/i18n/message';
 import { listCustomers } from '@/services/customers/customers';
 import { Button } from '@/ui/Button';
 import { EmptyState } from '@/ui/EmptyState';
 import { List } from '@/ui/List';
 import { Loaded } from '@/ui/Loaded';
-import { Row } from '@/ui/Row';
 import { Screen } from '@/ui/Screen';
 import { SearchBar } from '@/ui/SearchBar';
 import { SplitView, type Selection } from '@/ui/SplitView';
 import { usePaging } from '@/ui/usePaging';
 import { useQuery } from '@/ui/useQuery';
+import { CustomerRow } from './CustomerRow';
 import { CustomerScreen } from './CustomerScreen';
 import { CustomerSheet } from './CustomerSheet';
 
@@ -57,7 +54,7 @@ function CustomerList({ selected, open }: Selection): ReactElement {
         <Button label={common.add} icon={Plus} variant="primary" onPress={() => setAdding(true)} />
       }
     >
-      <SearchBar label={text.search} value={search} onChange={setSearch} />
+      <SearchBar label={text.search} onChange={setSearch} />
       <Loaded query={query}>
         {(customers) => (
           <List
@@ -66,13 +63,11 @@ function CustomerList({ selected, open }: Selection): ReactElement {
             extraData={selected}
             onEndReached={() => more(customers.length)}
             empty={<EmptyState icon={Users} {...(search ? text.noMatch : text.empty)} />}
-            renderItem={({ id, type, name, phone, billingAddress }) => (
-              <Row
-                icon={type === 'company' ? Building : User}
-                title={name}
-                subtitle={dotted(billingAddress.city, phone)}
-                selected={id === selected}
-                onPress={() => show(id)}
+            renderItem={(customer) => (
+              <CustomerRow
+                customer={customer}
+                selected={customer.id === selected}
+                onPress={() => show(customer.id)}
               />
             )}
           />

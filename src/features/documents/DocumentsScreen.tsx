@@ -69,7 +69,7 @@ function DocumentList({ selected, open }: Selection): ReactElement {
   const setFilter = (status: string): void => router.setParams({ status });
   return (
     <Screen title={text.title} back={false} scroll={false}>
-      <SearchBar label={text.search} value={search} onChange={setSearch}>
+      <SearchBar label={text.search} onChange={setSearch}>
         <Choice
           label={text.title}
           hideLabel

@@ -1,8 +1,11 @@
 import { Redirect, router } from 'expo-router';
 import Building from 'lucide-react-native/icons/building';
 import Hourglass from 'lucide-react-native/icons/hourglass';
+import Save from 'lucide-react-native/icons/save';
+import Search from 'lucide-react-native/icons/search';
 import type { ReactElement } from 'react';
 import { isOnboarded } from '@/domain/company';
+import { ownsLifetime } from '@/domain/licence';
 import { QUOTE_STATUSES } from '@/domain/quote';
 import { profileTitle } from '@/features/company/CompanyScreen';
 import { STATUSES } from '@/features/documents/status';
@@ -10,17 +13,23 @@ import { describeLicence } from '@/features/licence/text';
 import { NewJobButton, NoProjects, ProjectRow } from '@/features/projects/ProjectRow';
 import { HOME, SECTIONS } from '@/features/shell/sections';
 import { getHome, type Home } from '@/services/home';
+import { loadExample } from '@/services/projects/example';
+import { Button } from '@/ui/Button';
 import { Cells } from '@/ui/Cells';
 import { Loaded } from '@/ui/Loaded';
 import { Plate } from '@/ui/Plate';
 import { Row } from '@/ui/Row';
 import { Screen } from '@/ui/Screen';
+import { useServices } from '@/ui/services';
 import { useIsWide } from '@/ui/theme';
 import { useQuery } from '@/ui/useQuery';
+import { text as backupText } from '../backup/text';
 import { UnitRow, unitText } from '../units/UnitRow';
+import { searchTitle } from './SearchScreen';
 import { ToChase } from './ToChase';
 
 const text = {
+  example: { en: 'Load an example project', fr: 'Charger un chantier d’exemple' },
   quotes: { en: 'Quotes', fr: 'Devis' },
   recent: { en: 'Recent projects', fr: 'Chantiers récents' },
   needed: { en: 'Needed before the first quote', fr: 'À compléter avant le premier devis' },
@@ -33,18 +42,32 @@ function Dashboard({
   projects,
   toChase,
   checksDue,
+  notBackedUp,
 }: Home): ReactElement {
+  const ctx = useServices();
   const wide = useIsWide();
   return (
-    <Screen title={company.name || HOME.label} back={false} footer={<NewJobButton />}>
-      {(!isOnboarded(company) || licence.tier === 'trial' || licence.tier === 'expired') && (
+    <Screen
+      title={company.name || HOME.label}
+      back={false}
+      actions={[{ label: searchTitle, icon: Search, onPress: () => router.push('/search') }]}
+      footer={<NewJobButton />}
+    >
+      {(!isOnboarded(company) || !ownsLifetime(licence) || notBackedUp > 0) && (
         <Plate flush>
-          {(licence.tier === 'trial' || licence.tier === 'expired') && (
+          {!ownsLifetime(licence) && (
             <Row
               selected
               icon={Hourglass}
               title={describeLicence(licence)}
               onPress={() => router.push('/licence')}
+            />
+          )}
+          {notBackedUp > 0 && (
+            <Row
+              icon={Save}
+              title={backupText.since(notBackedUp)}
+              onPress={() => router.push('/backup')}
             />
           )}
           {!isOnboarded(company) && (
@@ -89,7 +112,12 @@ function Dashboard({
       )}
       <Plate title={text.recent} flush>
         {projects.length === 0 ? (
-          <NoProjects />
+          <NoProjects>
+            <Button
+              label={text.example}
+              onPress={async () => router.push(`/projects/${await loadExample(ctx)}`)}
+            />
+          </NoProjects>
         ) : (
           projects.map((project) => <ProjectRow key={project.id} project={project} />)
         )}

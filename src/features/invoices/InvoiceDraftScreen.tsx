@@ -21,6 +21,7 @@ import { Plate } from '@/ui/Plate';
 import { Row } from '@/ui/Row';
 import { useServices } from '@/ui/services';
 import { useQuery } from '@/ui/useQuery';
+import { useConfirmPrices } from '../quotes/useConfirmPrices';
 import { text } from './text';
 
 function Editor(stored: InvoiceDraft): ReactElement {
@@ -28,10 +29,14 @@ function Editor(stored: InvoiceDraft): ReactElement {
   const ctx = useServices();
   const { ask, confirmDelete } = useOverlays();
   const draft = useQuoteDraft(stored, saveInvoiceDraft);
+  const confirmPrices = useConfirmPrices(id, getInvoiceDraft, saveInvoiceDraft);
 
   async function issue(): Promise<void> {
     await draft.flush();
-    if (await ask({ title: text.issue, body: text.issueBody, confirm: text.issue }))
+    if (
+      (await confirmPrices()) &&
+      (await ask({ title: text.issue, body: text.issueBody, confirm: text.issue }))
+    )
       router.replace(`/invoices/${await issueDraft(ctx, id)}`);
   }
 

@@ -54,7 +54,7 @@ export function LibraryList({ onItem, onKit }: Props): ReactElement | null {
       )}
       {tab === 'items' ? (
         <>
-          <SearchBar label={text.search} value={search} onChange={setSearch} />
+          <SearchBar label={text.search} onChange={setSearch} />
           <List
             items={items}
             keyOf={({ id }) => id}

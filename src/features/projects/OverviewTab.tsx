@@ -3,10 +3,12 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import User from 'lucide-react-native/icons/user';
 import type { ReactElement } from 'react';
 import { addressOnOneLine } from '@/domain/address';
+import { EXAMPLE_ID } from '@/domain/example';
 import type { ProjectStatus } from '@/domain/project';
 import { measured } from '@/domain/sizingText';
 import { watts } from '@/features/heatLoss/watts';
 import { money } from '@/i18n/money';
+import { removeExample } from '@/services/projects/example';
 import {
   getProjectTotals,
   type ProjectFile,
@@ -16,9 +18,11 @@ import { moveProject } from '@/services/projects/projectMoves';
 import { Body } from '@/ui/Body';
 import { Button } from '@/ui/Button';
 import { Cells } from '@/ui/Cells';
+import { Notice } from '@/ui/Notice';
 import { Plate } from '@/ui/Plate';
 import { Row } from '@/ui/Row';
 import { useServices } from '@/ui/services';
+import { useLeaveDeleted } from '@/ui/useLeaveDeleted';
 import { useQuery } from '@/ui/useQuery';
 import { continueRepair } from '../repairs/BackToRepair';
 import { projectText } from './ProjectFields';
@@ -35,6 +39,11 @@ export const stepText = {
 };
 
 const text = {
+  example: {
+    en: 'This is an example to look around in. It uses no number, and cannot be signed.',
+    fr: 'Ceci est un exemple à explorer. Il ne consomme aucun numéro, et ne peut pas être signé.',
+  },
+  removeExample: { en: 'Remove the example', fr: 'Retirer l’exemple' },
   project: { en: 'Project', fr: 'Chantier' },
   noAddress: { en: 'Add the address', fr: 'Ajouter l’adresse' },
   loss: { en: 'Heat loss', fr: 'Déperditions' },
@@ -64,6 +73,7 @@ export function OverviewTab({
   onEdit,
 }: ProjectFile & { onEdit: () => void }): ReactElement | null {
   const ctx = useServices();
+  const leave = useLeaveDeleted();
   const totals = useQuery(getProjectTotals, project.id).data;
   if (!totals) return null;
   const step =
@@ -76,6 +86,11 @@ export function OverviewTab({
         : router.setParams({ tab: step });
   return (
     <Body footer={<Button label={stepText[step]} variant="primary" onPress={take} />}>
+      {project.id === EXAMPLE_ID && (
+        <Notice tone="warn" text={text.example}>
+          <Button label={text.removeExample} onPress={() => removeExample(ctx).then(leave)} />
+        </Notice>
+      )}
       <Plate title={text.project} aside={<ProjectBadge status={project.status} />} flush>
         <Row
           icon={User}

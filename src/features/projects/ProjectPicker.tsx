@@ -19,7 +19,7 @@ export function ProjectPicker({
   const projects = useQuery(listProjects, { search, limit }).data;
   return (
     <Sheet title={projectListText.choose} scroll={false} onClose={onClose}>
-      <SearchBar label={projectListText.search} value={search} onChange={setSearch} />
+      <SearchBar label={projectListText.search} onChange={setSearch} />
       {projects && (
         <List
           items={projects}

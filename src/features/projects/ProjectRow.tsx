@@ -1,7 +1,8 @@
 import { router } from 'expo-router';
 import HardHat from 'lucide-react-native/icons/hard-hat';
 import Plus from 'lucide-react-native/icons/plus';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
+import { EXAMPLE_ID } from '@/domain/example';
 import type { ProjectStatus } from '@/domain/project';
 import { dotted, type Message } from '@/i18n/message';
 import type { ProjectSummary } from '@/services/projects/projectList';
@@ -19,6 +20,7 @@ export const projectListText = {
 };
 
 const text = {
+  example: { en: 'Example', fr: 'Exemple' },
   empty: { en: 'No projects here', fr: 'Aucun chantier ici' },
   hint: {
     en: '“New job” takes the customer and the site in one form.',
@@ -55,15 +57,25 @@ export function ProjectRow({
     <Row
       title={customerName}
       subtitle={dotted(title, siteAddress.city)}
-      badge={<ProjectBadge status={status} />}
+      badge={
+        project.id === EXAMPLE_ID ? (
+          <Badge tone="warn" label={text.example} />
+        ) : (
+          <ProjectBadge status={status} />
+        )
+      }
       selected={selected}
       onPress={onPress}
     />
   );
 }
 
-export function NoProjects(): ReactElement {
-  return <EmptyState icon={HardHat} title={text.empty} hint={text.hint} />;
+export function NoProjects({ children }: { children?: ReactNode }): ReactElement {
+  return (
+    <EmptyState icon={HardHat} title={text.empty} hint={text.hint}>
+      {children}
+    </EmptyState>
+  );
 }
 
 export function NewJobButton(): ReactElement {

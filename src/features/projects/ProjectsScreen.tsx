@@ -27,7 +27,7 @@ function ProjectList({ selected, open }: Selection): ReactElement {
   const query = useQuery(listProjects, { search, activeOnly: scope === 'active', limit });
   return (
     <Screen title={text.title} back={false} scroll={false} footer={<NewJobButton />}>
-      <SearchBar label={projectListText.search} value={search} onChange={setSearch}>
+      <SearchBar label={projectListText.search} onChange={setSearch}>
         <Choice
           label={text.title}
           hideLabel

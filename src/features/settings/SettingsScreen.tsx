@@ -5,7 +5,9 @@ import Cylinder from 'lucide-react-native/icons/cylinder';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import Package from 'lucide-react-native/icons/package';
+import Save from 'lucide-react-native/icons/save';
 import Scale from 'lucide-react-native/icons/scale';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactElement } from 'react';
 import { accountsTitle } from '@/features/accounts/AccountsScreen';
 import { profileTitle } from '@/features/company/CompanyScreen';
@@ -21,7 +23,9 @@ import { Row } from '@/ui/Row';
 import { Screen } from '@/ui/Screen';
 import { useServices } from '@/ui/services';
 import { useQuery } from '@/ui/useQuery';
+import { text as backupText } from '../backup/text';
 import { fluidsTitle } from '../forms/FluidsScreen';
+import { privacyTitle } from './PrivacyScreen';
 import { SeriesRow } from './SeriesRow';
 
 const text = {
@@ -53,6 +57,7 @@ export function SettingsScreen(): ReactElement {
           onPress={() => router.push('/company')}
         />
         <Row icon={Scale} title={legalTitle} onPress={() => router.push('/legal')} />
+        <Row icon={Save} title={backupText.title} onPress={() => router.push('/backup')} />
         <Row icon={Calculator} title={accountsTitle} onPress={() => router.push('/accounts')} />
         <Row icon={Cylinder} title={fluidsTitle} onPress={() => router.push('/fluids')} />
         <Row
@@ -68,6 +73,7 @@ export function SettingsScreen(): ReactElement {
           subtitle={licence && describeLicence(licence)}
           onPress={() => router.push('/licence')}
         />
+        <Row icon={ShieldCheck} title={privacyTitle} onPress={() => router.push('/privacy')} />
       </Plate>
       <Plate title={text.numbers} flush>
         <SeriesRow series="D" />

@@ -24,6 +24,7 @@ export function SectionBar({ side }: { side?: boolean }): ReactElement {
   return (
     <View
       role="tablist"
+      testID="unscaled"
       style={
         side
           ? [styles.rail, { paddingTop: insets.top }]

@@ -51,7 +51,7 @@ export function EntrySearch({ equipment = '', selected, onPick }: Props): ReactE
 
   return (
     <>
-      <SearchBar label={text.search} value={search} onChange={setSearch} />
+      <SearchBar label={text.search} onChange={setSearch} />
       <TabStrip
         value={brand}
         onChange={setBrand}

@@ -32,8 +32,11 @@ function toColumns(
   return { ...details, billingAddress: toJson(billingAddress), searchText };
 }
 
-export async function createCustomer(ctx: Context, details: CustomerDetails): Promise<string> {
-  const id = ctx.hashing.uuid();
+export async function createCustomer(
+  ctx: Context,
+  details: CustomerDetails,
+  id = ctx.hashing.uuid(),
+): Promise<string> {
   const at = now(ctx);
   await ctx.db
     .insertInto('customers')

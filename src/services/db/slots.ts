@@ -8,8 +8,8 @@ export type Slot = (typeof SLOTS)[number];
 
 export interface SlotState {
   current: Slot;
-  /** `invoices` is how many the restore brought. */
-  replaced: { slot: Slot; at: IsoInstant; invoices: number } | null;
+  /** `kept` is how many documents and payments the restore brought. */
+  replaced: { slot: Slot; at: IsoInstant; kept: number } | null;
 }
 
 /** What `Context.db` and the media files are behind. A restore changes both fields. */

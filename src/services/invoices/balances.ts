@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import type { Cents } from '@/domain/money';
+import type { Context } from '../context';
 
 export type InvoiceStatus = 'issued' | 'paid' | 'cancelled' | 'creditNote';
 
@@ -14,3 +15,10 @@ export const amountDue = sql<Cents>`(case when invoices.kind = 'creditNote' then
 export const invoiceStatus = sql<InvoiceStatus>`(case when invoices.kind = 'creditNote' then 'creditNote'
   when ${credited} >= invoices.totalTtc then 'cancelled'
   when ${amountDue} <= 0 then 'paid' else 'issued' end)`;
+
+/** Call it in each transaction that issues, credits or pays an invoice. */
+export async function refreshState(tx: Context, invoiceId: string): Promise<void> {
+  await sql`replace into invoiceStates select id, number, ${invoiceStatus}, dueDate from invoices where id = ${invoiceId}`.execute(
+    tx.db,
+  );
+}

@@ -32,6 +32,7 @@ import { getQuote, newContent } from '../quotes/quotes';
 import { creditInvoice } from './creditNotes';
 import {
   correctInvoice,
+  deleteInvoiceDraft,
   createInvoiceDraft,
   getInvoiceDraft,
   issueDraft,
@@ -234,4 +235,33 @@ test('the job’s answers set the rates, and mentions are asked for only where t
     places(company, {}).includes('mediator'),
     places(company, business).includes('mediator'),
   ]).toEqual([true, false]);
+});
+
+test('a deposit corrected to a rate that the quote lacks still leaves a balance that adds up', async () => {
+  const { ctx } = await openDevice();
+  const { quoteId, invoiceId } = await seedSigned(ctx, {
+    deposit: { kind: 'percent', percent: '30' },
+  });
+  const draftId = await correctInvoice(ctx, invoiceId);
+  const { content } = await getInvoiceDraft(ctx, draftId);
+  await saveInvoiceDraft(ctx, draftId, {
+    ...content,
+    lines: content.lines.map((each) => ({ ...each, vatRate: '10' })),
+  });
+  await issueDraft(ctx, draftId);
+  expect((await getInvoice(ctx, await issueBalance(ctx, quoteId))).document.totals).toMatchObject({
+    totalHt: 70_000,
+    totalTtc: 120_000 - 33_000,
+  });
+});
+
+test('payments follow a quote that is invoiced again after its correction was abandoned', async () => {
+  const { ctx } = await openDevice();
+  const { quoteId, invoiceId } = await seedSigned(ctx);
+  await settle(ctx, invoiceId, { date: '2027-01-06', means: 'transfer', amount: 20_000 });
+  await deleteInvoiceDraft(ctx, await correctInvoice(ctx, invoiceId));
+  const again = await issueBalance(ctx, quoteId);
+  expect([(await getInvoice(ctx, invoiceId)).due, (await getInvoice(ctx, again)).due]).toEqual([
+    0, 100_000,
+  ]);
 });

@@ -1,6 +1,7 @@
 import type { FrozenInvoice, FrozenQuote } from '@/domain/frozenDocument';
 import { balanceInvoice } from '@/domain/invoicing';
 import { negate } from '@/domain/money';
+import type { Quote } from '@/domain/quote';
 import { Refusal } from '@/domain/refusal';
 import { remainingTotals, totalsOfRates, type Totals } from '@/domain/totals';
 import type { Message } from '@/i18n/message';
@@ -8,6 +9,7 @@ import { now, transact, type Context } from '../context';
 import { fromJson } from '../db/columns';
 import { found } from '../found';
 import { issueInvoice } from '../issuing/issueInvoice';
+import { carryPayments } from '../payments/payments';
 import { getProject, recordEvent } from '../projects/projects';
 import { getQuote } from '../quotes/quotes';
 import { invoiceStatus } from './balances';
@@ -32,8 +34,9 @@ const text = {
   }),
 };
 
-export interface Invoicing {
+export interface Invoicing extends Pick<Quote, 'projectId' | 'withdrawnAt'> {
   quote: FrozenQuote;
+  cancelledIds: string[];
   /** The invoices that are not cancelled. */
   standing: { id: string; document: FrozenInvoice }[];
   /** What may still be invoiced before tax, net of credit notes. */
@@ -43,7 +46,7 @@ export interface Invoicing {
 }
 
 export async function getInvoicing(ctx: Context, quoteId: string): Promise<Invoicing> {
-  const { withdrawnAt } = await getQuote(ctx, quoteId);
+  const { projectId, withdrawnAt } = await getQuote(ctx, quoteId);
   const copy = await ctx.db
     .selectFrom('quoteCopies')
     .select('snapshot')
@@ -74,12 +77,27 @@ export async function getInvoicing(ctx: Context, quoteId: string): Promise<Invoi
       : totals,
   );
   const standing = issued.filter(({ status }) => status === 'issued' || status === 'paid');
-  const left = net.reduce(remainingTotals, quote.totals);
+  const { byRate } = net.reduce(remainingTotals, quote.totals);
+  // A rate that only a cancelled invoice used is no part of the balance.
+  const left = totalsOfRates(
+    byRate.filter(
+      ({ rate, base }) => base !== 0 || quote.totals.byRate.some((own) => own.rate === rate),
+    ),
+  );
   const roomHt = withdrawnAt
     ? 0
     : net.reduce<number>((room, { totalHt }) => room - totalHt, quote.totals.totalHt);
   const open = !withdrawnAt && standing.every(({ document }) => document.kind === 'deposit');
-  return { quote, standing, roomHt, balance: open ? left : null };
+  const cancelledIds = issued.filter(({ status }) => status === 'cancelled').map(({ id }) => id);
+  return {
+    projectId,
+    withdrawnAt,
+    quote,
+    standing,
+    cancelledIds,
+    roomHt,
+    balance: open ? left : null,
+  };
 }
 
 /** Refuses an invoice that would take a quote past its total. Call it in that invoice's transaction. */
@@ -92,9 +110,8 @@ export async function requireRoomFor(
 }
 
 export async function issueBalance(ctx: Context, quoteId: string): Promise<string> {
-  const { quote, standing, balance } = await getInvoicing(ctx, quoteId);
+  const { projectId, quote, standing, cancelledIds, balance } = await getInvoicing(ctx, quoteId);
   if (!balance) throw new Refusal(text.invoiced);
-  const { projectId } = await getQuote(ctx, quoteId);
   return issueInvoice(ctx, {
     customerId: (await getProject(ctx, projectId)).customerId,
     projectId,
@@ -110,15 +127,17 @@ export async function issueBalance(ctx: Context, quoteId: string): Promise<strin
     async alongside(tx) {
       if ((await getInvoicing(tx, quoteId)).balance?.totalTtc !== balance.totalTtc)
         throw new Refusal(text.invoiced);
-      await requireRoomFor(tx, quoteId, balance);
+    },
+    // What was paid on a cancelled invoice, and not refunded, counts towards this one.
+    async afterwards(tx, id) {
+      for (const cancelled of cancelledIds) await carryPayments(tx, cancelled, id);
     },
   });
 }
 
 /** Credits every standing invoice, then marks the quote. If it is cut short, doing it again finishes it. */
 export async function recordWithdrawal(ctx: Context, quoteId: string): Promise<void> {
-  const { projectId, number, withdrawnAt } = await getQuote(ctx, quoteId);
-  const { quote, standing } = await getInvoicing(ctx, quoteId);
+  const { projectId, withdrawnAt, quote, standing } = await getInvoicing(ctx, quoteId);
   if (withdrawnAt || !quote.withdrawal) throw new Refusal(text.noRight);
   for (const { id } of standing) await creditInvoice(ctx, id);
   await transact(ctx, async (tx) => {
@@ -127,6 +146,6 @@ export async function recordWithdrawal(ctx: Context, quoteId: string): Promise<v
       .set({ withdrawnAt: now(tx) })
       .where('id', '=', quoteId)
       .execute();
-    await recordEvent(tx, projectId, text.withdrawn(number));
+    await recordEvent(tx, projectId, text.withdrawn(quote.number));
   });
 }

@@ -8,6 +8,7 @@ import { putBlob } from '../blobs';
 import { now, today, transact, type Context } from '../context';
 import { toJson } from '../db/columns';
 import type { Tables } from '../db/schema';
+import { refreshState } from '../invoices/balances';
 import { requireLicence } from '../licence/licence';
 import { peekNumber, takeNumber } from '../numbering';
 import { renderPdf } from '../pdf';
@@ -76,6 +77,8 @@ async function issueNow(
         snapshot: toJson(document),
       })
       .execute();
+    await refreshState(tx, id);
+    if (links.creditNoteOf) await refreshState(tx, links.creditNoteOf);
     if (links.projectId) await recordEvent(tx, links.projectId, text.issued(document));
     await afterwards?.(tx, id);
     return id;

@@ -1,12 +1,13 @@
 import { z } from 'zod';
 import { daysBetween } from '@/domain/dates';
 import { because, dateField } from '@/domain/fields';
-import { chainedText, type JournalEntry } from '@/domain/payment';
+import type { JournalEntry } from '@/domain/payment';
 import { getBlob } from '../blobs';
 import type { Context } from '../context';
 import { fromJson } from '../db/columns';
 import { getInvoice } from '../invoices/invoices';
 import type { OutgoingFile } from '../ports';
+import { chainedHash } from './payments';
 
 const MAX_DAYS = 731;
 
@@ -64,9 +65,7 @@ export async function checkJournal(
 ): Promise<{ count: number; brokenAt: number | null }> {
   const entries = await ctx.db.selectFrom('payments').selectAll().orderBy('rank').execute();
   for (const [index, entry] of entries.entries()) {
-    const hash = await ctx.hashing.sha256(
-      new TextEncoder().encode(chainedText(entry, entries[index - 1]?.hash ?? '')),
-    );
+    const hash = await chainedHash(ctx, entry, entries[index - 1]?.hash);
     if (hash !== entry.hash) return { count: entries.length, brokenAt: entry.rank };
   }
   return { count: entries.length, brokenAt: null };

@@ -5,6 +5,7 @@ import { formatMoney } from '@/i18n/format';
 import { inEachLanguage, type Message } from '@/i18n/message';
 import { now, today, transact, type Context } from '../context';
 import { found } from '../found';
+import { refreshState } from '../invoices/balances';
 import { getInvoice } from '../invoices/invoices';
 import { recordEvent } from '../projects/projects';
 
@@ -38,6 +39,14 @@ export function entryName({
   return amount < 0 ? entryNames.refund : entryNames.payment;
 }
 
+export function chainedHash(
+  ctx: Context,
+  entry: Omit<JournalEntry, 'hash'>,
+  previous = '',
+): Promise<string> {
+  return ctx.hashing.sha256(new TextEncoder().encode(chainedText(entry, previous)));
+}
+
 async function append(
   tx: Context,
   entry: Omit<JournalEntry, 'rank' | 'recordedAt' | 'hash'>,
@@ -49,13 +58,12 @@ async function append(
     .limit(1)
     .executeTakeFirst();
   const row = { ...entry, rank: (last?.rank ?? 0) + 1, recordedAt: now(tx) };
-  const hash = await tx.hashing.sha256(
-    new TextEncoder().encode(chainedText(row, last?.hash ?? '')),
-  );
+  const hash = await chainedHash(tx, row, last?.hash);
   await tx.db
     .insertInto('payments')
     .values({ ...row, hash })
     .execute();
+  await refreshState(tx, entry.invoiceId);
   const { projectId, document } = await getInvoice(tx, entry.invoiceId);
   const event = inEachLanguage(
     (language) =>
@@ -114,6 +122,7 @@ export function reverseEntry(ctx: Context, invoiceId: string, rank: number): Pro
 /** Moves what stands paid on a corrected invoice to its replacement, each entry keeping its date. */
 export async function carryPayments(tx: Context, fromId: string, toId: string): Promise<void> {
   const entries = await listEntries(tx, fromId);
+  if (entries.reduce((paid, { amount }) => paid + amount, 0) === 0) return;
   for (const { rank, date, means, amount } of entries.filter((entry) =>
     isReversible(entry, entries),
   )) {

@@ -1,4 +1,5 @@
 import { addressOnOneLine } from '@/domain/address';
+import { EXAMPLE_ID } from '@/domain/example';
 import {
   ACTIVE_STATUSES,
   isActive,
@@ -18,11 +19,13 @@ const text = {
   created: { en: 'Project created', fr: 'Chantier créé' },
 };
 
-async function requireRoomForProject(ctx: Context): Promise<void> {
+async function requireRoomForProject(ctx: Context, id: string): Promise<void> {
+  if (id === EXAMPLE_ID) return;
   const { active } = await ctx.db
     .selectFrom('projects')
     .select((row) => row.fn.countAll<number>().as('active'))
     .where('status', 'in', ACTIVE_STATUSES)
+    .where('id', '!=', EXAMPLE_ID)
     .executeTakeFirstOrThrow();
   await requireLicence(ctx, { need: 'activeProjects', count: active + 1 });
 }
@@ -61,10 +64,10 @@ export function createProject(
   ctx: Context,
   customerId: string,
   details: ProjectDetails,
+  id = ctx.hashing.uuid(),
 ): Promise<string> {
   return transact(ctx, async (tx) => {
-    await requireRoomForProject(tx);
-    const id = tx.hashing.uuid();
+    await requireRoomForProject(tx, id);
     const at = now(tx);
     await tx.db
       .insertInto('projects')
@@ -94,7 +97,7 @@ export async function recordEvent(tx: Context, projectId: string, event: Message
     .where('projectId', '=', projectId)
     .execute();
   const status = projectStatus(project, quotes);
-  if (isActive(status) && !isActive(project.status)) await requireRoomForProject(tx);
+  if (isActive(status) && !isActive(project.status)) await requireRoomForProject(tx, projectId);
   const at = now(tx);
   await tx.db
     .updateTable('projects')

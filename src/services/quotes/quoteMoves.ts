@@ -1,3 +1,4 @@
+import { requireReal } from '@/domain/example';
 import { requireIssuable } from '@/domain/quoteChecks';
 import { underRegime } from '@/domain/quoteEditing';
 import { Refusal } from '@/domain/refusal';
@@ -42,6 +43,7 @@ export async function requireUnchanged(tx: Context, id: string, saveCount: numbe
 /** Marks a quote sent, keeps the copy as sent, and returns it. Sending it again unchanged gives that copy. */
 export async function markSent(ctx: Context, id: string): Promise<DocumentFile> {
   const quote = await getOpenQuote(ctx, id);
+  requireReal(quote.projectId);
   requireIssuable(quote.content);
   const current = await freezeQuote(ctx, quote);
   const earlier = await ctx.db

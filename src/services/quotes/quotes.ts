@@ -1,5 +1,6 @@
 import { isOnboarded } from '@/domain/company';
 import { addDays } from '@/domain/dates';
+import { EXAMPLE_ID } from '@/domain/example';
 import { ZERO } from '@/domain/money';
 import { isOpen, quoteTotals, type Quote, type QuoteContent } from '@/domain/quote';
 import { underRegime } from '@/domain/quoteEditing';
@@ -67,7 +68,7 @@ export async function getOpenQuote(ctx: Context, id: string): Promise<Quote> {
 export async function newContent(ctx: Context, projectId: string): Promise<QuoteContent> {
   await requireLicence(ctx, { need: 'documents' });
   const { project, customer, company } = await getParties(ctx, projectId);
-  if (!isOnboarded(company)) throw new Refusal(text.noCompany);
+  if (!isOnboarded(company) && projectId !== EXAMPLE_ID) throw new Refusal(text.noCompany);
   const issueDate = today(ctx);
   const percent = company.legal.depositPct;
   return {
@@ -97,7 +98,10 @@ export function createQuote(
   return transact(ctx, async (tx) => {
     const content = { ...(await newContent(tx, projectId)), ...start };
     const id = tx.hashing.uuid();
-    const number = await takeNumber(tx, 'D', today(tx));
+    const number =
+      projectId === EXAMPLE_ID
+        ? `EXEMPLE-${id.slice(0, 4).toUpperCase()}`
+        : await takeNumber(tx, 'D', today(tx));
     await tx.db
       .insertInto('quotes')
       .values({

@@ -1,5 +1,6 @@
 import { climateAt, USUAL_SITE, type Climate, type Site } from '@/domain/climate';
 import type { Need } from '@/domain/coverage';
+import { EXAMPLE_ID } from '@/domain/example';
 import { parseOrRefuse } from '@/domain/fields';
 import { coolingTerms, lossTerms, mergeTerms, totalW, type Term } from '@/domain/heatLoss';
 import { Refusal } from '@/domain/refusal';
@@ -127,8 +128,9 @@ async function startStudy(tx: Context, projectId: string): Promise<void> {
   const { studies } = await tx.db
     .selectFrom('rooms')
     .select((row) => row.fn.count<number>('projectId').distinct().as('studies'))
+    .where('projectId', '!=', EXAMPLE_ID)
     .executeTakeFirstOrThrow();
-  await requireLicence(tx, { need: 'studies', count: studies + 1 });
+  if (projectId !== EXAMPLE_ID) await requireLicence(tx, { need: 'studies', count: studies + 1 });
   await recordEvent(tx, projectId, text.started);
 }
 

@@ -1,3 +1,4 @@
+import { requireReal } from '@/domain/example';
 import { parseOrRefuse } from '@/domain/fields';
 
 import type { FrozenQuote } from '@/domain/frozenDocument';
@@ -40,6 +41,7 @@ export interface Offer {
 export async function prepareOffer(ctx: Context, quoteId: string): Promise<Offer> {
   await requireLicence(ctx, { need: 'documents' });
   const quote = await getOpenQuote(ctx, quoteId);
+  requireReal(quote.projectId);
   requireIssuable(quote.content);
   const document = await freezeQuote(ctx, quote);
   return { quoteId, saveCount: quote.saveCount, document, pdf: await renderPdf(ctx, document) };

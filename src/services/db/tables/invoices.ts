@@ -3,10 +3,13 @@ import type { FrozenInvoice, InvoiceKind } from '@/domain/frozenDocument';
 import type { Cents } from '@/domain/money';
 import type { JournalEntry } from '@/domain/payment';
 import type { QuoteContent } from '@/domain/quote';
+import type { InvoiceStatus } from '../../invoices/balances';
 import { frozenRows, type Json } from '../columns';
 
 export interface InvoiceTables {
   payments: JournalEntry;
+  /** What the journal and the credit notes come to, kept so that a list by status reads only its own rows. */
+  invoiceStates: { invoiceId: string; number: string; status: InvoiceStatus; dueDate: IsoDate };
   invoiceDrafts: {
     id: string;
     projectId: string;
@@ -71,6 +74,13 @@ export const invoicesSchema = [
   ) STRICT`,
   `CREATE INDEX payments_by_invoice ON payments (invoiceId)`,
   ...frozenRows('payments'),
+  `CREATE TABLE invoiceStates (
+    invoiceId TEXT PRIMARY KEY REFERENCES invoices,
+    number TEXT NOT NULL,
+    status TEXT NOT NULL,
+    dueDate TEXT NOT NULL
+  ) STRICT`,
+  `CREATE INDEX invoiceStates_by_status ON invoiceStates (status, number, dueDate, invoiceId)`,
   `CREATE TABLE invoiceDrafts (
     id TEXT PRIMARY KEY,
     projectId TEXT NOT NULL REFERENCES projects ON DELETE CASCADE,

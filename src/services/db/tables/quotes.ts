@@ -64,4 +64,8 @@ export const quotesSchema = [
     UNIQUE (quoteId, purpose, revision)
   ) STRICT`,
   ...frozenRows('quoteCopies', `OLD.purpose != 'sent'`),
+  // A deleted project must not leave its customer's details behind in a PDF.
+  `CREATE TRIGGER quoteCopies_drop_pdf AFTER DELETE ON quoteCopies BEGIN
+    DELETE FROM blobs WHERE sha256 = OLD.pdfSha256 AND sha256 NOT IN (SELECT pdfSha256 FROM quoteCopies);
+  END`,
 ];

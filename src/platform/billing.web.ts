@@ -1,0 +1,4 @@
+import { createSimulatedStore } from './simulatedStore';
+import { vault } from './vault';
+
+export const billing = createSimulatedStore(vault);
