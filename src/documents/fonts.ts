@@ -1,4 +1,5 @@
 import type { ContentText } from 'pdfmake/interfaces';
+import { getFace } from './faces';
 
 export const MAIN_FONTS = ['regular', 'bold', 'heading'] as const;
 /** Tried in this order for an unusual character. */
@@ -24,11 +25,11 @@ function unusualTexts(node: unknown): { text: string | unknown[] }[] {
 export async function coverCharacters(layout: unknown, load: LoadFont): Promise<FontName[]> {
   const nodes = unusualTexts(layout);
   if (nodes.length === 0) return [];
-  const { create } = await import('@cantoo/fontkit');
+
   const faces = await Promise.all(
     SPARE_FONTS.map(async (name) => ({
       name,
-      face: create(await load(name)) as { hasGlyphForCodePoint(code: number): boolean },
+      face: await getFace(name, load),
     })),
   );
   function cover(piece: string): ContentText {

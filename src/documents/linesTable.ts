@@ -36,6 +36,10 @@ export function linesTable(lines: readonly FrozenLine[]): Content {
     ({ title, read }) =>
       DIGIT_WIDTH * Math.max(title.length, ...priced.map((line) => read(line).length)),
   );
+  const labelWidth = widths.reduce(
+    (left, width) => left - width - CELL_PADDING,
+    TEXT_WIDTH - CELL_PADDING,
+  );
   const header = ['Désignation', ...figures.map(({ title }) => title)].map(
     (text, column): TableCell => ({
       text,
@@ -81,10 +85,7 @@ export function linesTable(lines: readonly FrozenLine[]): Content {
           label.length < UNBROKEN.characters && label.split('\n').length < UNBROKEN.lines,
       ),
       // A fixed first column wraps a very long word, where "*" would push the figures off the page.
-      widths: [
-        widths.reduce((left, width) => left - width - CELL_PADDING, TEXT_WIDTH - CELL_PADDING),
-        ...widths,
-      ],
+      widths: [labelWidth, ...widths],
       body: [header, ...rows],
     },
   };

@@ -1,6 +1,7 @@
 import pdfMake from 'pdfmake/build/pdfmake';
 import type { Content } from 'pdfmake/interfaces';
 import { attachFacturX, type OpenPdf } from './attachFacturX';
+import { faces, getFace } from './faces';
 import { coverCharacters, MAIN_FONTS, type FontName, type LoadFont } from './fonts';
 import { INK, MARGIN, styles } from './style';
 
@@ -12,22 +13,18 @@ export interface Layout {
   facturXml?: string;
 }
 
-const installed = new Map<FontName, Promise<void>>();
-
-async function install(name: FontName, load: LoadFont): Promise<void> {
-  // The declared type allows base64 only, but pdfmake takes bytes as they are.
-  pdfMake.addVirtualFileSystem({ [name]: { data: await load(name) } } as never);
-  pdfMake.addFonts({ [name]: { normal: name } });
-}
+// pdfmake hands pdfkit whatever its file system holds under a font's name, and pdfkit takes a parsed font.
+Object.assign(pdfMake, {
+  sharedVirtualfs: {
+    existsSync: (name: string) => faces.has(name),
+    readFileSync: (name: string) => faces.get(name),
+  },
+});
 
 async function installFonts(load: LoadFont, names: readonly FontName[]): Promise<void> {
   for (const name of names) {
-    const installing = installed.get(name) ?? install(name, load);
-    installed.set(name, installing);
-    await installing.catch((error: unknown) => {
-      installed.delete(name);
-      throw error;
-    });
+    await getFace(name, load);
+    pdfMake.addFonts({ [name]: { normal: name } });
   }
 }
 

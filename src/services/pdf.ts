@@ -12,7 +12,7 @@ export interface DocumentFile extends OutgoingFile {
 }
 
 export async function renderPdf(ctx: Context, document: FrozenDocument): Promise<Bytes> {
-  const { renderSalesDocument } = await import('@/documents/salesDocument');
+  const { renderSalesDocument } = await import('@/documents/pdfs');
   const { logoSha256 } = document.seller;
   const logo = logoSha256 ? await getBlob(ctx, logoSha256) : null;
   return renderWithForms(

@@ -47,7 +47,7 @@ export function Screen({
           />
         )}
         <View style={[styles.titles, !canGoBack && styles.first]}>
-          <Text role="heading" variant="title" colour="onBand" numberOfLines={1}>
+          <Text role="heading" variant="title" colour="onBand" numberOfLines={2}>
             {title}
           </Text>
           {subtitle ? (

@@ -31,7 +31,7 @@ const GROUPS = {
     ['/documents'],
     ['/catalogue', /^Daikin/],
     ['/model?id=FTXP20N9'],
-    ['/troubleshooting', /^A0|^00|^E0/],
+    ['/troubleshooting', 'Ne refroidit pas'],
     ['/fault?id=none'],
     [`/units/${id('units', 'nextCheckOn is not null')}`, 'Nouvelle fiche d’intervention'],
     [`/repairs/${id('repairs')}`, 'Devis de dépannage'],
@@ -113,8 +113,8 @@ for (const [group, stops] of Object.entries(GROUPS)) {
       let count = 0;
       let audited = '';
       async function look(where) {
+        await page.waitForTimeout(process.env.SHOTS ? 1000 : 150);
         await expect(page.getByLabel('Chargement')).toHaveCount(0);
-        await page.waitForTimeout(250);
         if (process.env.SHOTS)
           await page.screenshot({
             path: `${process.env.SHOTS}/${name}-${group}-${String(++count).padStart(2, '0')}.png`,

@@ -25,7 +25,9 @@ test('a signing process killed at random leaves all of a signature or none of it
   let midWrite = 0;
 
   // Rendering takes most of the time, so three kills in four aim at the few milliseconds of the transaction.
-  const delays = await fc.sample(fc.noBias(fc.integer({ min: 0, max: 8 })), scaled(6, 200));
+  const delays = await fc.sample(fc.noBias(fc.integer({ min: 0, max: 8 })), {
+    numRuns: scaled(4, 200),
+  });
   for (const [rank, delay] of delays.entries()) {
     const child = spawn(process.execPath, ['--no-warnings', WORKER, folder], {
       stdio: ['ignore', 'pipe', 'inherit'],

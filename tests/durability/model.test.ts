@@ -168,10 +168,9 @@ test('random actions, with backups and restores among them, keep to a model of t
   };
 
   const names = Object.entries(WEIGHTS).flatMap(([name, weight]) => Array(weight).fill(name));
-  const steps = await fc.sample(
-    fc.noBias(fc.tuple(fc.constantFrom(...names), fc.nat(999))),
-    scaled(60, 1000),
-  );
+  const steps = await fc.sample(fc.noBias(fc.tuple(fc.constantFrom(...names), fc.nat(999))), {
+    numRuns: scaled(80, 1000),
+  });
   for (const [name, n] of steps) {
     const job = model.jobs.at(-1 - (n % Math.min(6, model.jobs.length || 1)));
     await actions[job ? name : 'job'](device.ctx, job, n);

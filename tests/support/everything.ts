@@ -109,7 +109,16 @@ export async function seedEverything(ctx: Context) {
     ctx,
     await seedForm(ctx, { kind: 'acceptance', projectId }, { outcome: 'reserved', reservations }),
   );
-  await seedForm(ctx, { kind: 'contract', projectId }, {});
+  await seedForm(
+    ctx,
+    { kind: 'contract', projectId },
+    {
+      equipment: 'Groupe extérieur',
+      fluid: 'R32',
+      chargeG: '1,8',
+      distributor: 'Grossiste Exemple',
+    },
+  );
   const unitId = await saveUnit(ctx, customerId, null, {
     ...NEW_UNIT,
     equipment: 'Groupe de l’atelier',

@@ -10,14 +10,16 @@ export async function readPdf(bytes: Uint8Array) {
     const { items } = await page.getTextContent();
     pages.push({
       size: page.view.slice(2).map(Math.round),
-      pieces: items.map(({ str, hasEOL, transform, width, height }) => ({
-        str,
-        hasEOL,
-        x: transform[4],
-        y: transform[5],
-        width,
-        height,
-      })),
+      pieces: items
+        .filter((item) => 'str' in item)
+        .map(({ str, hasEOL, transform, width, height }) => ({
+          str,
+          hasEOL,
+          x: transform[4],
+          y: transform[5],
+          width,
+          height,
+        })),
     });
   }
   await task.destroy();

@@ -1,5 +1,4 @@
 // Fills the government's own blank of Cerfa 15497*04.
-import * as fontkit from '@cantoo/fontkit';
 import {
   layoutMultilineText,
   PDFDocument,
@@ -11,7 +10,6 @@ import {
 import type { FrozenFormOf } from '@/domain/forms/form';
 import type { Box } from '@/domain/geometry';
 import type { Drawing } from '@/domain/signature';
-import type { LoadFont } from '../fonts';
 import { cerfaFields } from './cerfaFields';
 
 const FIELD_COUNT = 72;
@@ -28,6 +26,11 @@ const LEADING = 1.1;
 const INK = rgb(0.05, 0.12, 0.35);
 /** Leaves the left of its box to the date. */
 const SIGNATURE = { left: 70, rise: 4 };
+
+interface Typeface {
+  fontkit: object;
+  bytes: Uint8Array;
+}
 
 export async function isOfficialBlank(bytes: Uint8Array): Promise<boolean> {
   try {
@@ -93,11 +96,11 @@ function sign(page: PDFPage, { width, height, paths }: Drawing, box: Box): void 
 async function fill(
   blank: Uint8Array,
   form: FrozenFormOf<'intervention'>,
-  load: LoadFont,
+  typeface: Typeface,
 ): Promise<PDFDocument> {
   const pdf = await PDFDocument.load(blank);
-  pdf.registerFontkit(fontkit as never);
-  const font = await pdf.embedFont(await load('fallback'), { subset: true });
+  pdf.registerFontkit(typeface.fontkit as never);
+  const font = await pdf.embedFont(typeface.bytes, { subset: true });
   const known = new Set(font.getCharacterSet());
   const page = pdf.getPage(0);
   const values = cerfaFields(form);
@@ -133,12 +136,13 @@ export async function withOfficialSheets(
   start: Uint8Array | null,
   blank: Uint8Array,
   forms: readonly FrozenFormOf<'intervention'>[],
-  load: LoadFont,
+  typeface: Typeface,
 ): Promise<Uint8Array<ArrayBuffer>> {
   const pdf = await (start
     ? PDFDocument.load(start, { updateMetadata: false })
     : PDFDocument.create());
   for (const form of forms)
-    for (const page of await pdf.copyPages(await fill(blank, form, load), [0])) pdf.addPage(page);
+    for (const page of await pdf.copyPages(await fill(blank, form, typeface), [0]))
+      pdf.addPage(page);
   return new Uint8Array(await pdf.save());
 }

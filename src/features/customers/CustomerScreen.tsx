@@ -144,7 +144,7 @@ function Details({
         {projects.length === 0 ? (
           <NoProjects />
         ) : (
-          projects.map((project) => <ProjectRow key={project.id} project={project} />)
+          projects.map((project) => <ProjectRow key={project.id} project={project} byTitle />)
         )}
       </Plate>
       <Plate title={unitText.installed} flush>

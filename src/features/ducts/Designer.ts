@@ -14,7 +14,8 @@ import { Viewport } from '@/ui/canvas/Viewport';
 import { Draft } from '@/ui/Draft';
 
 const REACH_PX = { node: 24, section: 18 };
-const MARGIN_PX = 28;
+/** The bottom one clears the zoom buttons and a grille's label. */
+const MARGIN_PX = { side: 36, bottom: 112 };
 const MAX_UNDO = 200;
 
 export type ToolName = 'select' | NodeKind | 'link' | 'scale';

@@ -73,7 +73,9 @@ const Pad = observer(function Pad({ projectId, over, sketch }: Props): ReactElem
         strokes.length > 0 ? stored.set(ctx, { strokes }) : stored.clear(ctx),
       ),
   );
-  const [viewport] = useState(() => new Viewport(() => ({ x: 0, y: 0, width, height }), space.s));
+  const [viewport] = useState(
+    () => new Viewport(() => ({ x: 0, y: 0, width, height }), { side: space.s, bottom: space.s }),
+  );
   const [pen, setPen] = useState<keyof typeof pens>(over ? 'red' : 'black');
   const [nib, setNib] = useState<keyof typeof WIDTHS>('medium');
   const [wet, setWet] = useState<Stroke | null>(null);

@@ -43,20 +43,23 @@ export function ProjectBadge({ status }: { status: ProjectStatus }): ReactElemen
 
 interface Props {
   project: ProjectSummary;
+  /** In a customer's own file, where their name says nothing. */
+  byTitle?: boolean;
   selected?: boolean;
   onPress?: () => unknown;
 }
 
 export function ProjectRow({
   project,
+  byTitle,
   selected,
   onPress = () => router.push(`/projects/${project.id}`),
 }: Props): ReactElement {
   const { customerName, title, siteAddress, status } = project;
   return (
     <Row
-      title={customerName}
-      subtitle={dotted(title, siteAddress.city)}
+      title={byTitle ? title : customerName}
+      subtitle={dotted(!byTitle && title, siteAddress.city)}
       badge={
         project.id === EXAMPLE_ID ? (
           <Badge tone="warn" label={text.example} />

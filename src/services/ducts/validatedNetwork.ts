@@ -87,7 +87,7 @@ export function quoteNetwork(
 export async function getNetworkPdf(ctx: Context, id: string): Promise<OutgoingFile> {
   const { network, projectId } = await getValidated(ctx, id);
   const plan = network.plan && (await readMedia(ctx, network.plan.id, 'full'));
-  const { renderDuctNote } = await import('@/documents/ductNote');
+  const { renderDuctNote } = await import('@/documents/pdfs');
   return {
     name: 'reseau-de-gaines.pdf',
     mimeType: 'application/pdf',

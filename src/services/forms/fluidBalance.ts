@@ -56,7 +56,7 @@ export async function getFluidTotals(ctx: Context, year: number): Promise<FluidT
 }
 
 export async function exportFluidTotals(ctx: Context, year: number): Promise<OutgoingFile> {
-  const { csv } = await import('@/documents/csv');
+  const { csv } = await import('@/documents/tables');
   const rows = (await getFluidTotals(ctx, year)).map((total) => [
     year,
     total.fluid,

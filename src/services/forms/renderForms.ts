@@ -36,18 +36,13 @@ export async function renderWithForms(
     await readPhotos(ctx, forms),
   );
   if (blank)
-    return (await import('@/documents/forms/officialSheet')).withOfficialSheets(
-      pdf,
-      blank,
-      sheets,
-      ctx.fonts.load,
-    );
+    return (await import('@/documents/pdfs')).addOfficialSheets(pdf, blank, sheets, ctx.fonts.load);
   if (!pdf) throw new Error('There is nothing to render');
   return pdf;
 }
 
 export async function renderFormPdf(ctx: Context, form: FrozenForm): Promise<Bytes> {
-  const { renderForm } = await import('@/documents/forms/formPages');
+  const { renderForm } = await import('@/documents/pdfs');
   return renderWithForms(ctx, [form], ([drawn], photos) =>
     drawn ? renderForm(drawn, photos, ctx.fonts.load) : null,
   );

@@ -16,7 +16,7 @@ import { itemSearchText } from './items';
 const ROWS_PER_STATEMENT = 2000;
 
 export async function openPriceList(file: PickedFile): Promise<PriceSheet[]> {
-  return (await import('@/documents/spreadsheet')).readSpreadsheet(file);
+  return (await import('@/documents/tables')).readSpreadsheet(file);
 }
 
 export interface PricePreview {

@@ -51,7 +51,7 @@ export async function exportAccounts(
     .where('date', '<=', to)
     .orderBy('rank')
     .execute();
-  const { accountsArchive } = await import('@/documents/accountsArchive');
+  const { accountsArchive } = await import('@/documents/tables');
   return {
     name: `comptabilite-${from}-${to}.zip`,
     mimeType: 'application/zip',
@@ -73,7 +73,7 @@ export async function checkJournal(
 
 export async function getReceipt(ctx: Context, entry: JournalEntry): Promise<OutgoingFile> {
   const { document } = await getInvoice(ctx, entry.invoiceId);
-  const { renderReceipt } = await import('@/documents/receipt');
+  const { renderReceipt } = await import('@/documents/pdfs');
   return {
     name: `recu-${entry.rank}-${document.number}.pdf`,
     mimeType: 'application/pdf',

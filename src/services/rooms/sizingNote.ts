@@ -94,7 +94,7 @@ export async function getSizingNote(ctx: Context, projectId: string): Promise<Si
 
 export async function getSizingNotePdf(ctx: Context, projectId: string): Promise<OutgoingFile> {
   const note = await getSizingNote(ctx, projectId);
-  const { renderSizingNote } = await import('@/documents/sizingNote');
+  const { renderSizingNote } = await import('@/documents/pdfs');
   return {
     name: 'note-de-dimensionnement.pdf',
     mimeType: 'application/pdf',

@@ -13,9 +13,9 @@ export class Viewport {
   offset: Point = { x: 0, y: 0 };
   private fitted = 1;
   private readonly content: () => Box;
-  private readonly margin: number;
+  private readonly margin: { side: number; bottom: number };
 
-  constructor(content: () => Box, margin = 0) {
+  constructor(content: () => Box, margin = { side: 0, bottom: 0 }) {
     this.content = content;
     this.margin = margin;
     makeAutoObservable<Viewport, 'fitted' | 'content' | 'margin'>(
@@ -40,12 +40,18 @@ export class Viewport {
 
   fit(): void {
     const box = this.content();
-    const room = (side: number): number => Math.max(1, side - 2 * this.margin);
+    const { side, bottom } = this.margin;
     this.zoom =
       this.drawnZoom =
       this.fitted =
-        Math.min(room(this.width) / box.width, room(this.height) / box.height);
-    this.centre({ x: box.x + box.width / 2, y: box.y + box.height / 2 });
+        Math.min(
+          Math.max(1, this.width - 2 * side) / box.width,
+          Math.max(1, this.height - side - bottom) / box.height,
+        );
+    this.centre({
+      x: box.x + box.width / 2,
+      y: box.y + box.height / 2 + (bottom - side) / 2 / this.zoom,
+    });
   }
 
   centre({ x, y }: Point): void {

@@ -82,7 +82,7 @@ export async function pickSet(page: Page, brand: string, outdoor: string, indoor
 export async function drawSignature(page: Page) {
   const pad = page.getByRole('img', { name: 'Signature' });
   await pad.hover();
-  const { x, y } = await pad.boundingBox();
+  const { x, y } = (await pad.boundingBox())!;
   const browser = await page.context().newCDPSession(page);
   for (let step = 0; step < 24; step++) {
     const point = { x: x + 40 + step * 10 + 18 * Math.cos(step), y: y + 75 + 40 * Math.sin(step) };

@@ -34,7 +34,7 @@ export async function referenceJob(page: Page): Promise<number> {
     await expect(marked(page, 'sheet')).toHaveCount(0);
   }
   await tap(button(page, 'Choose equipment'));
-  await tap(button(page, /^Use/).first());
+  await tap(button(page, 'Adopt').first());
   await tap(button(page, 'Add to quote'));
   await tap(button(page, 'Add the installation'));
   await tap(button(page, 'Sign'));

@@ -10,7 +10,7 @@ export async function fingersOn(page: Page, name: string) {
   /** Each frame holds every finger that is down. */
   async function play(frames: Point[][]) {
     await surface.hover();
-    const box = await surface.boundingBox();
+    const box = (await surface.boundingBox())!;
     for (const [rank, fingers] of frames.entries()) {
       const touchPoints = fingers.map(([x, y], id) => ({ id, x: box.x + x, y: box.y + y }));
       await browser.send('Input.dispatchTouchEvent', {
