@@ -2,15 +2,17 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { formatMoney } from '@/i18n/format';
 import type { Message } from '@/i18n/message';
-import { getInvoicing, issueBalance } from '@/services/invoices/quoteInvoicing';
+import type { FollowUp } from '@/services/invoices/followUp';
+import { issueBalance } from '@/services/invoices/quoteInvoicing';
 import { Button } from '@/ui/Button';
 import { useOverlays } from '@/ui/overlays';
+import { Plate } from '@/ui/Plate';
 import { useServices } from '@/ui/services';
-import { useQuery } from '@/ui/useQuery';
 import type { Cents } from '@/domain/money';
-import { QuoteInvoices } from './QuoteInvoices';
+import { DocumentRow } from './DocumentRow';
 
 const text = {
+  related: { en: 'Related invoices', fr: 'Factures et avoirs liés' },
   balance: { en: 'Issue the balance invoice', fr: 'Émettre la facture de solde' },
   again: { en: 'Invoice the quote again', fr: 'Refacturer le devis' },
   body: (amount: Cents): Message => ({
@@ -19,26 +21,34 @@ const text = {
   }),
 };
 
-/** A signed quote's invoices, and its balance while one is due. */
+/** A signed quote's invoices besides `except`, and its balance while one is due. */
 export function QuoteFollowUp({
   quoteId,
+  invoices,
+  balanceTtc,
+  hasDeposit,
   except,
-}: {
-  quoteId: string;
-  except?: string;
-}): ReactElement {
+}: FollowUp & { except?: string }): ReactElement {
   const ctx = useServices();
   const { ask } = useOverlays();
-  const { balance, standing = [] } = useQuery(getInvoicing, quoteId).data ?? {};
-  const label = standing.length > 0 ? text.balance : text.again;
+  const label = hasDeposit ? text.balance : text.again;
+  const others = invoices.filter(({ id }) => id !== except);
+
   async function issue(amount: Cents): Promise<void> {
     if (await ask({ title: label, body: text.body(amount), confirm: label }))
       router.push(`/invoices/${await issueBalance(ctx, quoteId)}`);
   }
+
   return (
     <>
-      <QuoteInvoices quoteId={quoteId} except={except} />
-      {balance && <Button label={label} onPress={() => issue(balance.totalTtc)} />}
+      {others.length > 0 && (
+        <Plate title={text.related} flush>
+          {others.map((invoice) => (
+            <DocumentRow key={invoice.id} document={invoice} />
+          ))}
+        </Plate>
+      )}
+      {balanceTtc !== null && <Button label={label} onPress={() => issue(balanceTtc)} />}
     </>
   );
 }

@@ -12,11 +12,11 @@ import { TouchSurface } from '@/ui/canvas/TouchSurface';
 import { useLanguage } from '@/ui/language';
 import { useQueryOnce } from '@/ui/useQuery';
 import type { Designer } from './Designer';
-import { Duct, paper, Stop, Tag, type Look } from './marks';
+import { Duct, Halo, paper, Stop, Tag, type Look } from './marks';
 import { text } from './text';
 
-/** The lengths on screen from which a section has room for its name, and for its figures. */
-const ROOM_PX = { name: 56, figures: 96 };
+/** The lengths on screen from which sections leave room for the nodes' marks, their own name, and their figures. */
+const ROOM_PX = { marks: 36, name: 56, figures: 96 };
 const LEAST_CELL_PX = 16;
 const MAX_ROOM_NAME = 14;
 
@@ -53,14 +53,26 @@ const Grid = observer(function Grid({ designer }: Props): ReactElement {
 
 const Network = observer(function Network({ designer }: Props): ReactElement {
   const language = useLanguage();
-  const { network, analysis, selected, guide } = designer;
-  const zoom = designer.viewport.drawnZoom;
+  const { network, analysis, selected, guide, viewport } = designer;
+  const zoom = viewport.drawnZoom;
   const at = ({ x, y }: Point): Point => ({ x: x * zoom, y: y * zoom });
   const places = new Map(network.nodes.map((node) => [node.id, at(node)]));
   const keys = (problems: Problem[]): Set<string> =>
     new Set(problems.map(({ target }) => `${target?.type}${target?.id}`));
   const [errors, flags] = [keys(analysis.errors), keys(analysis.flags)];
   const over = analysis.errors.some(({ kind }) => kind === 'overPressure');
+  const lengths = network.sections.map(({ fromId, toId }) => {
+    const [from, to] = [places.get(fromId), places.get(toId)];
+    return from && to ? distance(from, to) : 0;
+  });
+  const crowded =
+    lengths.filter((length) => length < ROOM_PX.marks).length > Math.max(2, lengths.length / 2);
+  const chosen = network.sections.find(
+    ({ id }) => selected?.type === 'section' && id === selected.id,
+  );
+  const [haloFrom, haloTo = haloFrom] = (
+    chosen ? [chosen.fromId, chosen.toId] : selected?.type === 'node' ? [selected.id] : []
+  ).map((id) => places.get(id));
   const ducts: ReactElement[] = [];
   const tags: ReactElement[] = [];
 
@@ -71,7 +83,7 @@ const Network = observer(function Network({ designer }: Props): ReactElement {
     const key = `section${id}`;
     const look: Look =
       errors.has(key) || (critical && over) ? 'error' : critical ? 'critical' : 'plain';
-    const isSelected = selected?.type === 'section' && selected.id === id;
+
     ducts.push(
       <Duct
         key={id}
@@ -81,12 +93,12 @@ const Network = observer(function Network({ designer }: Props): ReactElement {
         y2={to.y}
         look={look}
         dashed={branch?.side === 'return'}
-        selected={isSelected}
+        thin={crowded}
       />,
     );
 
     const length = distance(from, to);
-    if (length < ROOM_PX.name) continue;
+    if (length < ROOM_PX.name || !viewport.isNear(between(from, to))) continue;
     const name = `${errors.has(key) || flags.has(key) ? '! ' : ''}${sectionName(id)}`;
     const figures = flow
       ? `\n${formatNumber(flow.velocityMs, language, 1, 'm/s')}\n${formatNumber(flow.dropPa, language, 1, 'Pa')}`
@@ -105,17 +117,19 @@ const Network = observer(function Network({ designer }: Props): ReactElement {
   const [start, end] = guide.map(at);
   return (
     <>
+      {haloFrom && haloTo && <Halo from={haloFrom} to={haloTo} />}
       {ducts}
       {tags}
       {network.nodes.map((node) => {
         const { x, y } = at(node);
+        const small = crowded || !viewport.isNear({ x, y });
         const airflow = isGrille(node) && analysis.airflows.get(node.id);
         const words = [
           node.room?.name.slice(0, MAX_ROOM_NAME),
           airflow && formatNumber(airflow, language, 0, 'm³/h'),
         ].filter(Boolean);
         return [
-          words.length > 0 && (
+          !small && words.length > 0 && (
             <Tag
               key={`tag${node.id}`}
               x={x}
@@ -130,7 +144,7 @@ const Network = observer(function Network({ designer }: Props): ReactElement {
             kind={node.kind}
             mark={nodeMark(node)}
             faulty={errors.has(`node${node.id}`)}
-            selected={selected?.type === 'node' && selected.id === node.id}
+            small={small}
           />,
         ];
       })}
@@ -160,7 +174,7 @@ export const NetworkDrawing = observer(function NetworkDrawing({ designer }: Pro
         {plan && <Plan designer={designer} id={plan.id} />}
         <Svg width="100%" height="100%" style={styles.lines}>
           {!plan && <Grid designer={designer} />}
-          <Placed designer={designer} />
+          {designer.viewport.width > 0 && <Placed designer={designer} />}
         </Svg>
       </View>
     </TouchSurface>

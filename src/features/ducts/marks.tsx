@@ -30,35 +30,36 @@ interface DuctProps {
   y2: number;
   look: Look;
   dashed: boolean;
-  selected: boolean;
+  thin: boolean;
 }
 
-export const Duct = memo(function Duct({
-  look,
-  dashed,
-  selected,
-  ...ends
-}: DuctProps): ReactElement {
+export const Duct = memo(function Duct({ look, dashed, thin, ...ends }: DuctProps): ReactElement {
+  const width = (look === 'plain' ? 4 : 8) / (thin ? 2 : 1);
   return (
-    <G testID={`duct-${look}`}>
-      {selected && (
-        <Line
-          {...ends}
-          stroke={paper.info}
-          strokeOpacity={0.3}
-          strokeWidth={24}
-          strokeLinecap="round"
-        />
-      )}
-      <Line
-        {...ends}
-        stroke={INKS[look]}
-        strokeWidth={look === 'plain' ? 4 : 8}
-        strokeDasharray={dashed ? '12 6' : undefined}
-      />
-    </G>
+    <Line
+      {...ends}
+      testID={`duct-${look}`}
+      stroke={INKS[look]}
+      strokeWidth={width}
+      strokeDasharray={dashed ? '12 6' : undefined}
+    />
   );
 });
+
+/** The halo of what is selected. A node's has both ends in one place. */
+export function Halo({ from, to }: { from: Point; to: Point }): ReactElement {
+  const paint = { stroke: paper.info, strokeOpacity: 0.3, strokeLinecap: 'round' } as const;
+  return (
+    <Line
+      x1={from.x}
+      y1={from.y}
+      x2={to.x + 0.01}
+      y2={to.y}
+      strokeWidth={from === to ? 54 : 24}
+      {...paint}
+    />
+  );
+}
 
 export const Tag = memo(function Tag({
   x,
@@ -97,7 +98,8 @@ interface StopProps extends Point {
   kind: NodeKind;
   mark: string;
   faulty: boolean;
-  selected: boolean;
+  /** A dot, for a drawing seen from far. */
+  small: boolean;
 }
 
 export const Stop = memo(function Stop({
@@ -106,14 +108,15 @@ export const Stop = memo(function Stop({
   kind,
   mark,
   faulty,
-  selected,
+  small,
 }: StopProps): ReactElement {
   const ink = faulty ? paper.bad : kind === 'supply' || kind === 'return' ? paper.info : paper.ink;
+  if (small && kind !== 'unit')
+    return <Circle cx={x} cy={y} r={3.5} fill={ink} testID={`stop-${mark}`} />;
   const hollow = kind === 'return' || kind === 'junction';
   const paint = { fill: hollow ? paper.plate : ink, stroke: ink, strokeWidth: 2 };
   return (
     <G transform={`translate(${x} ${y})`} testID={`stop-${mark}`}>
-      {selected && <Circle r={27} fill={paper.info} fillOpacity={0.3} />}
       {kind === 'junction' ? (
         <Circle r={13} {...paint} />
       ) : kind === 'unit' ? (

@@ -1,11 +1,14 @@
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
+import type { Catalogue } from '@/domain/catalogueModel';
 import { checkSet } from '@/domain/compatibility';
 import { modelIdsOf, newGroup } from '@/domain/equipmentSet';
 import { BrandList } from '@/features/catalogue/BrandList';
 import { getCatalogue } from '@/services/catalogue/catalogue';
+import type { Context } from '@/services/context';
 import { createSet, requireSetAllowed } from '@/services/equipment/equipmentSets';
-import { listSets } from '@/services/equipment/storedSets';
+import { getProposals } from '@/services/equipment/proposals';
+import { listSets, type StoredSet } from '@/services/equipment/storedSets';
 import { Body } from '@/ui/Body';
 import { Loaded } from '@/ui/Loaded';
 import { Plate } from '@/ui/Plate';
@@ -14,14 +17,31 @@ import { useServices } from '@/ui/services';
 import { Text } from '@/ui/Text';
 import { useQuery } from '@/ui/useQuery';
 import { OutdoorPicker } from './OutdoorPicker';
-import { Proposals } from './Proposals';
+import { Proposals, type UnitType } from './Proposals';
 import { text } from './text';
 import { VerdictBadge } from './Verdict';
 
+type Equipment = Awaited<ReturnType<typeof getProposals>> & {
+  sets: StoredSet[];
+  catalogue: Catalogue;
+};
+
+async function getEquipment(
+  ctx: Context,
+  projectId: string,
+  unitType: UnitType,
+): Promise<Equipment> {
+  return {
+    sets: await listSets(ctx, projectId),
+    catalogue: await getCatalogue(ctx),
+    ...(await getProposals(ctx, projectId, unitType)),
+  };
+}
+
 export function EquipmentTab({ projectId }: { projectId: string }): ReactElement {
   const ctx = useServices();
-  const sets = useQuery(listSets, projectId).data ?? [];
-  const query = useQuery(getCatalogue);
+  const [unitType, setUnitType] = useState<UnitType>('wall');
+  const query = useQuery(getEquipment, projectId, unitType);
   const [brand, setBrand] = useState<string | null>(null);
 
   async function pickBrand(name: string): Promise<void> {
@@ -31,7 +51,7 @@ export function EquipmentTab({ projectId }: { projectId: string }): ReactElement
 
   return (
     <Loaded query={query}>
-      {(catalogue) => (
+      {({ sets, catalogue, ...proposed }) => (
         <Body>
           {sets.length > 0 && (
             <Plate title={text.sets} flush>
@@ -48,10 +68,15 @@ export function EquipmentTab({ projectId }: { projectId: string }): ReactElement
               ))}
             </Plate>
           )}
-          <Proposals projectId={projectId}>
-            <Text colour="muted">{sets.length > 0 ? text.another : text.start}</Text>
-            <BrandList catalogue={catalogue} onPick={pickBrand} />
-          </Proposals>
+          <Proposals
+            {...proposed}
+            projectId={projectId}
+            unitType={unitType}
+            onUnitType={setUnitType}
+          />
+          <Text colour="muted">{sets.length > 0 ? text.another : text.start}</Text>
+          <BrandList catalogue={catalogue} onPick={pickBrand} />
+
           {brand && (
             <OutdoorPicker
               brand={brand}

@@ -1,24 +1,23 @@
 import { router } from 'expo-router';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import type { Need } from '@/domain/coverage';
 import { TYPE_NAMES } from '@/domain/modelLine';
 import { measured, named } from '@/domain/sizingText';
-import { dotted } from '@/i18n/message';
+import { dotted, type Message } from '@/i18n/message';
 import { money } from '@/i18n/money';
 import { createSet } from '@/services/equipment/equipmentSets';
-import { getProposals, type ComparedProposal } from '@/services/equipment/proposals';
-import { getStudy, saveNeed } from '@/services/rooms/rooms';
+import type { ComparedProposal } from '@/services/equipment/proposals';
+import { saveNeed } from '@/services/rooms/rooms';
 import { Button } from '@/ui/Button';
 import { Choice } from '@/ui/Choice';
 import { Column, Inline } from '@/ui/layout';
-import { Loaded } from '@/ui/Loaded';
 import { Notice } from '@/ui/Notice';
 import { Plate } from '@/ui/Plate';
 import { Select } from '@/ui/Select';
 import { useServices } from '@/ui/services';
 import { Text } from '@/ui/Text';
 import { space } from '@/ui/tokens';
-import { useQuery } from '@/ui/useQuery';
 import { VerdictBadge } from './Verdict';
 
 const UNIT_TYPES = ['wall', 'console', 'cassette', 'ducted'] as const;
@@ -79,19 +78,26 @@ function Card({
   );
 }
 
-/** `children` come under the proposals and wait for them, so that nothing moves under a finger. */
+export type UnitType = (typeof UNIT_TYPES)[number];
+
+interface Props {
+  projectId: string;
+  need: Need;
+  unitType: UnitType;
+  onUnitType: (type: UnitType) => void;
+  proposals: ComparedProposal[];
+  why: Message | null;
+}
+
 export function Proposals({
   projectId,
-  children,
-}: {
-  projectId: string;
-  children: ReactNode;
-}): ReactElement {
+  need,
+  unitType,
+  onUnitType,
+  proposals,
+  why,
+}: Props): ReactElement {
   const ctx = useServices();
-  const [unitType, setUnitType] = useState<(typeof UNIT_TYPES)[number]>('wall');
-  const need = useQuery(getStudy, projectId).data?.need ?? null;
-  const query = useQuery(getProposals, projectId, unitType);
-  const { proposals = [], why } = query.data ?? {};
   return (
     <>
       <Choice
@@ -109,7 +115,7 @@ export function Proposals({
         hideLabel
         value={unitType}
         options={UNIT_TYPES.map((value) => ({ value, label: TYPE_NAMES[value] }))}
-        onChange={setUnitType}
+        onChange={onUnitType}
       />
       {why && <Notice text={why} />}
       {proposals.length > 0 && (
@@ -119,7 +125,6 @@ export function Proposals({
           ))}
         </ScrollView>
       )}
-      <Loaded query={query}>{() => children}</Loaded>
     </>
   );
 }

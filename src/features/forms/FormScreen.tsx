@@ -12,6 +12,7 @@ import { listQuotes } from '@/services/documents/documentLists';
 import { getForm, listForms, type FormSummary, type StoredForm } from '@/services/forms/forms';
 import { listReservations, startLifting, type Reservation } from '@/services/forms/reservations';
 import { getFormPdf } from '@/services/forms/signForm';
+import { getFollowUp, type FollowUp } from '@/services/invoices/followUp';
 import { Badge } from '@/ui/Badge';
 import { Button } from '@/ui/Button';
 import { Cells, type Cell } from '@/ui/Cells';
@@ -48,7 +49,7 @@ interface FormFile extends StoredForm {
   reservations: Reservation[];
   liftings: FormSummary[];
   /** Of an accepted job, whose balance may now be due. */
-  quoteIds: string[];
+  followUps: FollowUp[];
 }
 
 async function getFormFile(ctx: Context, id: string): Promise<FormFile> {
@@ -56,13 +57,15 @@ async function getFormFile(ctx: Context, id: string): Promise<FormFile> {
   const document = stored.signed?.document;
   const accepted = document?.kind === 'acceptance' && document.values.outcome !== 'refused';
   if (!accepted || !stored.projectId)
-    return { ...stored, reservations: [], liftings: [], quoteIds: [] };
+    return { ...stored, reservations: [], liftings: [], followUps: [] };
   return {
     ...stored,
     reservations: await listReservations(ctx, id),
     liftings: await listForms(ctx, 'parentId', id),
-    quoteIds: (await listQuotes(ctx, { projectId: stored.projectId, status: 'signed' })).map(
-      (quote) => quote.id,
+    followUps: await Promise.all(
+      (await listQuotes(ctx, { projectId: stored.projectId, status: 'signed' })).map((quote) =>
+        getFollowUp(ctx, quote.id),
+      ),
     ),
   };
 }
@@ -92,7 +95,7 @@ function SignedForm({
   document,
   reservations,
   liftings,
-  quoteIds,
+  followUps,
 }: FormFile & { document: FrozenForm }): ReactElement {
   const ctx = useServices();
   const { kind, number, buyer, signatures } = document;
@@ -156,8 +159,8 @@ function SignedForm({
           onPress={async () => router.push(`/forms/${await startLifting(ctx, id)}`)}
         />
       )}
-      {quoteIds.map((quoteId) => (
-        <QuoteFollowUp key={quoteId} quoteId={quoteId} />
+      {followUps.map((followUp) => (
+        <QuoteFollowUp key={followUp.quoteId} {...followUp} />
       ))}
     </Screen>
   );

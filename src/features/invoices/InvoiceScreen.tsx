@@ -9,13 +9,16 @@ import Share from 'lucide-react-native/icons/share-2';
 import { useState, type ReactElement } from 'react';
 import { documentTitle, KIND_NAMES } from '@/domain/frozenDocument';
 import { cents } from '@/domain/money';
+import type { JournalEntry } from '@/domain/payment';
 import { LineList } from '@/features/documents/LineList';
 import { QuoteFollowUp } from '@/features/documents/QuoteFollowUp';
 import { StatusBadge } from '@/features/documents/status';
 import { AmountLine, TotalsPlate } from '@/features/documents/TotalsPlate';
 import { pdfText } from '@/features/pdf/PdfScreen';
 import { formatDate } from '@/i18n/format';
+import type { Context } from '@/services/context';
 import { creditInvoice } from '@/services/invoices/creditNotes';
+import { getFollowUp, type FollowUp } from '@/services/invoices/followUp';
 import { correctInvoice } from '@/services/invoices/invoiceDrafts';
 import {
   getInvoice,
@@ -23,6 +26,7 @@ import {
   isCreditable,
   type Invoice,
 } from '@/services/invoices/invoices';
+import { listEntries } from '@/services/payments/payments';
 import { sharePdf } from '@/services/pdf';
 import { getQuotePdf } from '@/services/quotes/quoteCopies';
 import { Button } from '@/ui/Button';
@@ -42,7 +46,22 @@ import { CreditSheet } from './CreditSheet';
 import { PaymentSheet, PaymentsPlate } from './Payments';
 import { text } from './text';
 
-function InvoiceView({ invoice }: { invoice: Invoice }): ReactElement {
+interface InvoiceFile {
+  invoice: Invoice;
+  entries: JournalEntry[];
+  followUp: FollowUp | null;
+}
+
+async function getInvoiceFile(ctx: Context, id: string): Promise<InvoiceFile> {
+  const invoice = await getInvoice(ctx, id);
+  return {
+    invoice,
+    entries: await listEntries(ctx, id),
+    followUp: invoice.quoteId ? await getFollowUp(ctx, invoice.quoteId) : null,
+  };
+}
+
+function InvoiceView({ invoice, entries, followUp }: InvoiceFile): ReactElement {
   const ctx = useServices();
   const { ask } = useOverlays();
   const { signed } = useLocalSearchParams<{ signed?: string }>();
@@ -157,8 +176,8 @@ function InvoiceView({ invoice }: { invoice: Invoice }): ReactElement {
               <Row title={document.subject} />
               <Cells cells={dates} />
             </Plate>
-            <PaymentsPlate invoiceId={id} />
-            {quoteId && <QuoteFollowUp quoteId={quoteId} except={id} />}
+            <PaymentsPlate invoiceId={id} entries={entries} />
+            {followUp && <QuoteFollowUp {...followUp} except={id} />}
           </>
         }
         footer={<TotalsPlate {...document} />}
@@ -172,8 +191,6 @@ function InvoiceView({ invoice }: { invoice: Invoice }): ReactElement {
 
 export function InvoiceScreen({ id }: { id: string }): ReactElement {
   return (
-    <Loaded query={useQuery(getInvoice, id)}>
-      {(invoice) => <InvoiceView invoice={invoice} />}
-    </Loaded>
+    <Loaded query={useQuery(getInvoiceFile, id)}>{(file) => <InvoiceView {...file} />}</Loaded>
   );
 }

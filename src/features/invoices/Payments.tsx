@@ -1,20 +1,20 @@
 import Undo from 'lucide-react-native/icons/undo-2';
 import type { ReactElement } from 'react';
 import { cents } from '@/domain/money';
-import { MEANS_NAMES, PAYMENT_MEANS, paymentSchema, type Payment } from '@/domain/payment';
+import {
+  MEANS_NAMES,
+  PAYMENT_MEANS,
+  paymentSchema,
+  type JournalEntry,
+  type Payment,
+} from '@/domain/payment';
 import { formatDate, formatMoneyForField } from '@/i18n/format';
 import { dotted } from '@/i18n/message';
 import { money } from '@/i18n/money';
 import { today } from '@/services/context';
 import type { Invoice } from '@/services/invoices/invoices';
 import { getReceipt } from '@/services/payments/accounts';
-import {
-  entryName,
-  isReversible,
-  listEntries,
-  reverseEntry,
-  settle,
-} from '@/services/payments/payments';
+import { entryName, isReversible, reverseEntry, settle } from '@/services/payments/payments';
 import { ChoiceField } from '@/ui/form/choiceFields';
 import { Form } from '@/ui/form/Form';
 import { SubmitButton } from '@/ui/form/SubmitButton';
@@ -26,7 +26,6 @@ import { Plate } from '@/ui/Plate';
 import { Row } from '@/ui/Row';
 import { useServices } from '@/ui/services';
 import { Sheet } from '@/ui/Sheet';
-import { useQuery } from '@/ui/useQuery';
 import { text } from './text';
 
 export function PaymentSheet({
@@ -87,10 +86,16 @@ export function PaymentSheet({
   );
 }
 
-export function PaymentsPlate({ invoiceId }: { invoiceId: string }): ReactElement | null {
+export function PaymentsPlate({
+  invoiceId,
+  entries,
+}: {
+  invoiceId: string;
+  entries: JournalEntry[];
+}): ReactElement | null {
   const ctx = useServices();
   const { ask } = useOverlays();
-  const entries = useQuery(listEntries, invoiceId).data ?? [];
+
   async function reverse(rank: number): Promise<void> {
     if (
       await ask({

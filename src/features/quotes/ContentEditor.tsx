@@ -40,7 +40,7 @@ import { Sheet } from '@/ui/Sheet';
 import { useActionMenu, type MenuItem } from '@/ui/useActionMenu';
 import { NotSaved } from '@/ui/useDraft';
 import { ConditionsSheet, conditionsTitle } from './ConditionsSheet';
-import { KitOffer } from './KitOffer';
+import { KitOffer, useKitOffer } from './KitOffer';
 import { LineSheet } from './LineSheet';
 import { MarginPlate } from './MarginPlate';
 import { MissingMentions } from './MissingMentions';
@@ -84,7 +84,7 @@ interface Props extends Omit<Parties, 'project'> {
 }
 
 /** The lines and conditions of a quote, or of an invoice being typed. */
-export const ContentEditor = observer(function ContentEditor(props: Props): ReactElement {
+export const ContentEditor = observer(function ContentEditor(props: Props): ReactElement | null {
   const { id, isQuote, draft, company, customer, actions = [] } = props;
   const ctx = useServices();
   const { toast } = useOverlays();
@@ -102,6 +102,7 @@ export const ContentEditor = observer(function ContentEditor(props: Props): Reac
     ...props.menuItems,
   ]);
   const priced = lines.filter(isPriced);
+  const kitUses = useKitOffer(priced);
   const subtotals = sectionTotals(lines, lineHt);
   const asksVat =
     vatTreatment === 'mainland' ||
@@ -144,6 +145,9 @@ export const ContentEditor = observer(function ContentEditor(props: Props): Reac
     );
   }
 
+  // The offer stands above the lines, and would move them if it came later.
+  if (!kitUses) return null;
+
   return (
     <Screen
       title={props.title}
@@ -174,7 +178,7 @@ export const ContentEditor = observer(function ContentEditor(props: Props): Reac
               content={content}
               onConditions={isQuote ? () => setOpen('conditions') : undefined}
             />
-            <KitOffer lines={priced} markupPct={markupPct} onAdd={addLines} />
+            <KitOffer uses={kitUses} markupPct={markupPct} onAdd={addLines} />
           </>
         }
         empty={<EmptyState icon={ListPlus} title={text.noLines} hint={text.noLinesHint} />}

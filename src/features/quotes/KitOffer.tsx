@@ -12,17 +12,25 @@ const text = {
   add: { en: 'Add the installation', fr: 'Ajouter la pose' },
 };
 
+type Uses = Awaited<ReturnType<typeof kitsFor>>;
+
+/** The kits for a quote's equipment, until it has some labour. Undefined while they first load. */
+export function useKitOffer(lines: readonly PricedLine[]): Uses | undefined {
+  const units = lines.some(({ kind }) => kind === 'labour')
+    ? []
+    : lines.flatMap(({ modelId, qty }) => (modelId ? [{ modelId, qty }] : []));
+  const uses = useQuery(kitsFor, units).data;
+  return units.length === 0 ? [] : uses;
+}
+
 interface Props {
-  lines: readonly PricedLine[];
+  uses: Uses;
   markupPct: Decimal;
   onAdd: (lines: OfferedLine[]) => void;
 }
 
-/** Offers the kits for a quote's equipment, until it has some labour. */
-export function KitOffer({ lines, markupPct, onAdd }: Props): ReactElement | null {
-  const units = lines.flatMap(({ modelId, qty }) => (modelId ? [{ modelId, qty }] : []));
-  const uses = useQuery(kitsFor, units).data ?? [];
-  if (uses.length === 0 || lines.some(({ kind }) => kind === 'labour')) return null;
+export function KitOffer({ uses, markupPct, onAdd }: Props): ReactElement | null {
+  if (uses.length === 0) return null;
   return (
     <Notice text={uses.map(({ kit, count }) => `${count} × ${kit.name}`).join('\n')}>
       <Button label={text.add} icon={Wrench} onPress={() => onAdd(kitLines(uses, markupPct))} />

@@ -28,7 +28,7 @@ import { text } from './text';
 import { useQuoteActions } from './useQuoteActions';
 
 /** A quote that is signed or refused, or that the ended trial keeps from being edited. */
-function LockedQuote({ quote, customer }: QuoteFile): ReactElement {
+function LockedQuote({ quote, customer, followUp }: QuoteFile): ReactElement {
   const ctx = useServices();
   const { preview, duplicate, menuItems } = useQuoteActions(quote);
   const { action, menu } = useActionMenu(menuItems);
@@ -60,7 +60,7 @@ function LockedQuote({ quote, customer }: QuoteFile): ReactElement {
             )}
             <QuoteSummary quote={quote} />
             {quote.withdrawnAt && <Notice tone="warn" text={text.withdrawn} />}
-            {status === 'signed' && <QuoteFollowUp quoteId={id} />}
+            {followUp && <QuoteFollowUp {...followUp} />}
           </>
         }
         footer={

@@ -22,7 +22,7 @@ import { Plate } from '@/ui/Plate';
 import { Row } from '@/ui/Row';
 import { Screen } from '@/ui/Screen';
 import { useServices } from '@/ui/services';
-import { useQuery } from '@/ui/useQuery';
+import { together, useQuery } from '@/ui/useQuery';
 import { text as backupText } from '../backup/text';
 import { fluidsTitle } from '../forms/FluidsScreen';
 import { privacyTitle } from './PrivacyScreen';
@@ -42,18 +42,24 @@ const text = {
   dark: { en: 'Dark', fr: 'Sombre' },
 };
 
-export function SettingsScreen(): ReactElement {
+const getSettings = together({
+  company: getCompany,
+  licence: getLicenceStatus,
+  chosen: preferences.get,
+});
+
+export function SettingsScreen(): ReactElement | null {
   const ctx = useServices();
-  const company = useQuery(getCompany).data;
-  const licence = useQuery(getLicenceStatus).data;
-  const chosen = useQuery(preferences.get).data;
+  const { company, licence, chosen } = useQuery(getSettings, '').data ?? {};
+  if (!company || !licence || !chosen) return null;
+
   return (
     <Screen title={text.title} back={false}>
       <Plate flush>
         <Row
           icon={Building}
           title={profileTitle}
-          subtitle={company?.name}
+          subtitle={company.name}
           onPress={() => router.push('/company')}
         />
         <Row icon={Scale} title={legalTitle} onPress={() => router.push('/legal')} />
@@ -70,7 +76,7 @@ export function SettingsScreen(): ReactElement {
         <Row
           icon={KeyRound}
           title={licenceTitle}
-          subtitle={licence && describeLicence(licence)}
+          subtitle={describeLicence(licence)}
           onPress={() => router.push('/licence')}
         />
         <Row icon={ShieldCheck} title={privacyTitle} onPress={() => router.push('/privacy')} />
@@ -79,29 +85,27 @@ export function SettingsScreen(): ReactElement {
         <SeriesRow series="D" />
         <SeriesRow series="F" />
       </Plate>
-      {chosen && (
-        <Plate title={text.display}>
-          <Choice
-            label={text.language}
-            value={chosen.language}
-            options={[
-              { value: 'device', label: text.device },
-              { value: 'fr', label: 'Français' },
-              { value: 'en', label: 'English' },
-            ]}
-            onChange={(language) => preferences.set(ctx, { ...chosen, language })}
-          />
-          <Choice
-            label={text.theme}
-            value={chosen.theme}
-            options={(['device', 'light', 'dark'] as const).map((value) => ({
-              value,
-              label: text[value],
-            }))}
-            onChange={(theme) => preferences.set(ctx, { ...chosen, theme })}
-          />
-        </Plate>
-      )}
+      <Plate title={text.display}>
+        <Choice
+          label={text.language}
+          value={chosen.language}
+          options={[
+            { value: 'device', label: text.device },
+            { value: 'fr', label: 'Français' },
+            { value: 'en', label: 'English' },
+          ]}
+          onChange={(language) => preferences.set(ctx, { ...chosen, language })}
+        />
+        <Choice
+          label={text.theme}
+          value={chosen.theme}
+          options={(['device', 'light', 'dark'] as const).map((value) => ({
+            value,
+            label: text[value],
+          }))}
+          onChange={(theme) => preferences.set(ctx, { ...chosen, theme })}
+        />
+      </Plate>
     </Screen>
   );
 }

@@ -1,6 +1,6 @@
 import type { ModelType } from '@/domain/catalogueModel';
 import { checkSet } from '@/domain/compatibility';
-import { coverageOf } from '@/domain/coverage';
+import { coverageOf, type Need } from '@/domain/coverage';
 import { MAX_SLOTS, modelIdsOf } from '@/domain/equipmentSet';
 import { licenceAllows, WITHOUT_PRO } from '@/domain/licence';
 import { proposeSystems, type Brief, type Proposal } from '@/domain/proposal';
@@ -46,10 +46,10 @@ export async function getProposals(
   ctx: Context,
   projectId: string,
   unitType: ModelType,
-): Promise<{ proposals: ComparedProposal[]; why: Message | null }> {
+): Promise<{ need: Need; proposals: ComparedProposal[]; why: Message | null }> {
   const { rooms, winterC, summerC, need } = await getStudy(ctx, projectId);
-  if (rooms.length === 0 || winterC === null) return { proposals: [], why: text.noRooms };
-  if (summerC === null && need !== 'heating') return { proposals: [], why: text.noSummer };
+  if (rooms.length === 0 || winterC === null) return { need, proposals: [], why: text.noRooms };
+  if (summerC === null && need !== 'heating') return { need, proposals: [], why: text.noSummer };
   const { models, byId } = await getCatalogue(ctx);
   const pro = licenceAllows(await getLicenceStatus(ctx), { need: 'proBrand' });
   const unlimited: Brief = {
@@ -69,6 +69,7 @@ export async function getProposals(
   ).slice(0, SHOWN);
   if (best.length === 0)
     return {
+      need,
       proposals: [],
       why: !pro && proposeSystems(models, unlimited).length > 0 ? text.needsPro : text.tooLarge,
     };
@@ -89,5 +90,5 @@ export async function getProposals(
       seer: lowest('seer'),
     };
   });
-  return { proposals, why: null };
+  return { need, proposals, why: null };
 }

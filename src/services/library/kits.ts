@@ -52,6 +52,7 @@ export async function kitsFor(
   ctx: Context,
   units: readonly { modelId: string; qty: Decimal }[],
 ): Promise<{ kit: Kit; count: Decimal }[]> {
+  if (units.length === 0) return [];
   const { byId } = await getCatalogue(ctx);
   return (await listKits(ctx)).flatMap((kit) => {
     const served = units.filter(({ modelId }) =>

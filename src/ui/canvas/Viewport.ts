@@ -11,6 +11,7 @@ export class Viewport {
   /** The zoom that lines and labels were laid out for. It lags during a pinch, which only stretches them. */
   drawnZoom = 1;
   offset: Point = { x: 0, y: 0 };
+  private drawnOffset = this.offset;
   private fitted = 1;
   private readonly content: () => Box;
   private readonly margin: { side: number; bottom: number };
@@ -18,9 +19,15 @@ export class Viewport {
   constructor(content: () => Box, margin = { side: 0, bottom: 0 }) {
     this.content = content;
     this.margin = margin;
-    makeAutoObservable<Viewport, 'fitted' | 'content' | 'margin'>(
+    makeAutoObservable<Viewport, 'drawnOffset' | 'fitted' | 'content' | 'margin'>(
       this,
-      { offset: observableRef, fitted: false, content: false, margin: false },
+      {
+        offset: observableRef,
+        drawnOffset: observableRef,
+        fitted: false,
+        content: false,
+        margin: false,
+      },
       { autoBind: true },
     );
   }
@@ -41,13 +48,10 @@ export class Viewport {
   fit(): void {
     const box = this.content();
     const { side, bottom } = this.margin;
-    this.zoom =
-      this.drawnZoom =
-      this.fitted =
-        Math.min(
-          Math.max(1, this.width - 2 * side) / box.width,
-          Math.max(1, this.height - side - bottom) / box.height,
-        );
+    this.zoom = this.fitted = Math.min(
+      Math.max(1, this.width - 2 * side) / box.width,
+      Math.max(1, this.height - side - bottom) / box.height,
+    );
     this.centre({
       x: box.x + box.width / 2,
       y: box.y + box.height / 2 + (bottom - side) / 2 / this.zoom,
@@ -56,6 +60,7 @@ export class Viewport {
 
   centre({ x, y }: Point): void {
     this.offset = { x: this.width / 2 - x * this.zoom, y: this.height / 2 - y * this.zoom };
+    this.settle();
   }
 
   /** Brings what is under `from` to `to`, zoomed by `factor`. */
@@ -70,6 +75,16 @@ export class Viewport {
 
   settle(): void {
     this.drawnZoom = this.zoom;
+    this.drawnOffset = this.offset;
+  }
+
+  /** Whether a laid-out point is within one screen of the view, which is as far as one pan goes. */
+  isNear({ x, y }: Point): boolean {
+    const { drawnOffset, width, height } = this;
+    return (
+      Math.abs(x + drawnOffset.x - width / 2) < 1.5 * width &&
+      Math.abs(y + drawnOffset.y - height / 2) < 1.5 * height
+    );
   }
 
   zoomBy(factor: number): void {

@@ -21,6 +21,8 @@ import { useServices } from '../services';
 import { useQueryOnce } from '../useQuery';
 
 const DRAFT_DELAY_MS = 250;
+/** What a valid change sets off may redraw a whole quote, so it waits until the key itself is painted. */
+const FOLLOW_DELAY_MS = 30;
 
 const text = {
   restored: { en: 'Unsaved entries restored', fr: 'Saisie en cours retrouvée' },
@@ -67,6 +69,7 @@ function LiveForm<Values extends FormikValues, Parsed>(
   const [saved, setSaved] = useState(props.initialValues);
   const [start] = useState({ ...saved, ...draft });
   const [inputs] = useState<Controls['inputs']>(new Map());
+  const pendingChange = useRef<(() => void) | null>(null);
   const pendingDraft = useRef<(() => void) | null>(null);
   const formik = useFormik<Values>({
     initialValues: start,
@@ -82,8 +85,11 @@ function LiveForm<Values extends FormikValues, Parsed>(
 
   const changed = useEffectEvent((values: Values) => {
     props.onChange?.(values);
-    const parsed = onValidChange && schema.safeParse(values);
-    if (parsed?.success) onValidChange?.(parsed.data);
+    pendingChange.current = () => {
+      pendingChange.current = null;
+      const parsed = onValidChange && schema.safeParse(values);
+      if (parsed?.success) onValidChange?.(parsed.data);
+    };
     if (!draftKey) return;
     const typed = Object.fromEntries(
       Object.entries(values).filter(([name, value]) => !isEqual(value, saved[name])),
@@ -95,9 +101,13 @@ function LiveForm<Values extends FormikValues, Parsed>(
   });
   useEffect(() => {
     if (formik.values === formik.initialValues) return;
+    pendingChange.current?.();
     changed(formik.values);
-    const timer = setTimeout(() => pendingDraft.current?.(), DRAFT_DELAY_MS);
-    return () => clearTimeout(timer);
+    const timers = [
+      setTimeout(() => pendingChange.current?.(), FOLLOW_DELAY_MS),
+      setTimeout(() => pendingDraft.current?.(), DRAFT_DELAY_MS),
+    ];
+    return () => timers.forEach(clearTimeout);
   }, [formik.values, formik.initialValues]);
 
   const opened = useEffectEvent(() => {
@@ -105,10 +115,14 @@ function LiveForm<Values extends FormikValues, Parsed>(
   });
   useEffect(() => {
     opened();
-    return () => pendingDraft.current?.();
+    return () => {
+      pendingChange.current?.();
+      pendingDraft.current?.();
+    };
   }, []);
 
   async function submit(): Promise<boolean> {
+    pendingChange.current?.();
     const parsed = schema.safeParse(formik.values);
     if (!parsed.success) {
       const { issues } = parsed.error;

@@ -1,5 +1,6 @@
-import { useField } from 'formik';
-import type { ReactElement } from 'react';
+import { useField, useFormikContext } from 'formik';
+import { memo, useCallback, type ReactElement } from 'react';
+import isEqual from 'react-fast-compare';
 import { Checkbox, type CheckboxProps } from '../Checkbox';
 import { Choice, type ChoiceProps, type Option } from '../Choice';
 import { Select } from '../Select';
@@ -8,21 +9,31 @@ type Props<Value extends string> = Omit<ChoiceProps<Value>, 'value' | 'onChange'
   name: string;
 };
 
+// Formik redraws every field at each key. These stop it there.
+const SteadyChoice = memo(Choice, isEqual) as typeof Choice;
+const SteadySelect = memo(Select, isEqual) as typeof Select;
+const SteadyCheckbox = memo(Checkbox, isEqual);
+
 function useBinding<Value>(name: string): {
   value: Value;
   error?: string;
   onChange: (value: Value) => void;
 } {
-  const [{ value }, { error, touched }, { setValue }] = useField<Value>(name);
-  return { value, error: touched ? error : undefined, onChange: (next) => void setValue(next) };
+  const [{ value }, { error, touched }] = useField<Value>(name);
+  const { setFieldValue } = useFormikContext();
+  const onChange = useCallback(
+    (next: Value) => void setFieldValue(name, next),
+    [name, setFieldValue],
+  );
+  return { value, error: touched ? error : undefined, onChange };
 }
 
 export function ChoiceField<Value extends string>({ name, ...choice }: Props<Value>): ReactElement {
-  return <Choice {...choice} {...useBinding<Value>(name)} />;
+  return <SteadyChoice {...choice} {...useBinding<Value>(name)} />;
 }
 
 export function SelectField<Value extends string>({ name, ...select }: Props<Value>): ReactElement {
-  return <Select {...select} {...useBinding<Value>(name)} />;
+  return <SteadySelect {...select} {...useBinding<Value>(name)} />;
 }
 
 export function CheckField({
@@ -30,7 +41,7 @@ export function CheckField({
   ...box
 }: Pick<CheckboxProps, 'label' | 'hint'> & { name: string }): ReactElement {
   const { value, ...binding } = useBinding<boolean>(name);
-  return <Checkbox {...box} {...binding} checked={value} />;
+  return <SteadyCheckbox {...box} {...binding} checked={value} />;
 }
 
 /** Any number of the options. The field's value is an array. */
