@@ -7,7 +7,7 @@ export default defineConfig({
   timeout: 120_000,
   expect: { timeout: Number(process.env.PATIENCE_MS ?? 15_000) },
   // A click can land just as late content moves its target. A test that needed a retry is listed as flaky.
-  retries: 2,
+  retries: 1,
   reporter: 'list',
   use: {
     locale: 'en-GB',

@@ -46,7 +46,7 @@ export const modelEntrySchema = z.object({
 export const ownModelSchema = modelEntrySchema.refine(hasPrice, HAS_PRICE);
 
 export type ModelEntry = z.output<typeof modelEntrySchema>;
-export type ModelFacts = Omit<ModelEntry, 'costHt' | 'sellHt'>;
+export type ModelFacts = Omit<ModelEntry, 'costHt' | 'sellHt'> & { withdrawn?: true };
 
 export function kindOf(type: ModelType): CatalogueModel['kind'] {
   return OUTDOOR_TYPES.some((each) => each === type) ? 'outdoor' : 'indoor';
@@ -66,7 +66,7 @@ export function withOwnFacts(
   own: ReadonlyMap<string, ModelFacts>,
 ): CatalogueModel[] {
   const added = [...own].filter(([id]) => id.startsWith(OWN_PREFIX));
-  const blanks = added.map(([id, { brand, range, reference, type }]) =>
+  const blanks = added.map(([id, { brand, range, reference, type, withdrawn }]) =>
     toModel({
       id,
       brand,
@@ -77,6 +77,7 @@ export function withOwnFacts(
       priceHt: 0,
       priceKind: 'estimate',
       proOnly: false,
+      withdrawn,
     }),
   );
   return [...published, ...blanks].map((base) => {

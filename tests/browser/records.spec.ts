@@ -150,6 +150,17 @@ test('an amber multi is confirmed or completed, and a missing model is added fro
   await page.getByRole('checkbox', { name: /^MINE-20/ }).click();
   await button(page, 'Save').click();
   await expect(marked(page, 'verdict')).toContainText(/%Compatible/);
+
+  const selector = page.url();
+  await page.goto('/catalogue');
+  await page.getByRole('searchbox').fill('mine');
+  await button(page, /^MINE-20/).click();
+  await button(page, 'Delete').click();
+  await agree(page, 'Delete');
+  await expect(page.getByRole('searchbox')).toHaveValue('mine');
+  await expect(button(page, /^MINE-20/)).toHaveCount(0);
+  await page.goto(selector);
+  await expect(shown(page, 'MINE-20')).toBeVisible();
 });
 
 test('a fault code is found however it is typed, and its checklist goes to a project', async ({

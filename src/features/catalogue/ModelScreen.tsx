@@ -1,12 +1,15 @@
 import Pencil from 'lucide-react-native/icons/pencil';
+import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactElement } from 'react';
 import { FIGURES } from '@/domain/catalogueFormat';
 import type { PricedModel } from '@/domain/catalogueModel';
 import { TYPE_NAMES } from '@/domain/modelLine';
+import { common } from '@/i18n/common';
 import { formatNumber } from '@/i18n/format';
 import { dotted, inEachLanguage, type Message } from '@/i18n/message';
 import { money } from '@/i18n/money';
 import { getCatalogue } from '@/services/catalogue/catalogue';
+import { withdrawOwnModel } from '@/services/catalogue/ownModels';
 import type { Context } from '@/services/context';
 import { found } from '@/services/found';
 import { Button } from '@/ui/Button';
@@ -14,9 +17,12 @@ import { Cells } from '@/ui/Cells';
 import { Column } from '@/ui/layout';
 import { Loaded } from '@/ui/Loaded';
 import { Notice } from '@/ui/Notice';
+import { useOverlays } from '@/ui/overlays';
 import { Plate } from '@/ui/Plate';
 import { Screen } from '@/ui/Screen';
+import { useServices } from '@/ui/services';
 import { Text } from '@/ui/Text';
+import { useLeaveDeleted } from '@/ui/useLeaveDeleted';
 import { useQuery } from '@/ui/useQuery';
 import { FIGURE_TEXT, figuresFor, refrigerantText } from './figures';
 import { ModelBadge } from './ModelRow';
@@ -30,6 +36,10 @@ export const versionText = (version: string): Message => ({
 
 const text = {
   edit: { en: 'My prices and figures', fr: 'Mes prix et caractéristiques' },
+  deleteBody: {
+    en: 'It leaves the catalogue. Projects and quotes that hold it keep it.',
+    fr: 'Il quitte le catalogue. Les chantiers et devis qui le contiennent le gardent.',
+  },
   price: { en: 'Price', fr: 'Prix' },
   unknown: { en: 'Unknown', fr: 'Non renseigné' },
   pairs: { en: 'Compatible with', fr: 'Compatible avec' },
@@ -88,6 +98,14 @@ function Specifications({ model }: { model: PricedModel }): ReactElement {
 
 export function ModelScreen({ id }: { id: string }): ReactElement {
   const [editing, setEditing] = useState(false);
+  const ctx = useServices();
+  const { confirmDelete } = useOverlays();
+  const leave = useLeaveDeleted();
+  async function remove(reference: string): Promise<void> {
+    if (!(await confirmDelete(reference, text.deleteBody))) return;
+    await withdrawOwnModel(ctx, id);
+    leave();
+  }
   return (
     <Loaded query={useQuery(getModel, id)}>
       {({ model, pairs, version }) => {
@@ -132,6 +150,14 @@ export function ModelScreen({ id }: { id: string }): ReactElement {
               <Plate title={text.pairs}>
                 <Text variant="small">{pairs.join(', ')}</Text>
               </Plate>
+            )}
+            {model.own && !model.withdrawn && (
+              <Button
+                label={common.delete}
+                icon={Trash}
+                variant="danger"
+                onPress={() => remove(model.reference)}
+              />
             )}
             {!model.own && (
               <Plate title={text.source}>

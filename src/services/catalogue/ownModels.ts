@@ -5,6 +5,7 @@ import { Refusal } from '@/domain/refusal';
 import { compact } from '@/domain/search';
 import { transact, type Context } from '../context';
 import { fromJson, toJson } from '../db/columns';
+import { found } from '../found';
 import { getCatalogue, markCatalogueChanged } from './catalogue';
 import { getRelease, readModels } from './release';
 
@@ -64,5 +65,17 @@ export function saveModel(
     await tx.db.replaceInto('modelPrices').values({ modelId, costHt, sellHt }).execute();
     await markCatalogueChanged(tx);
     return modelId;
+  });
+}
+
+/** Takes one of the installer's models out of the lists. Sets and quotes that hold it keep it. */
+export function withdrawOwnModel(ctx: Context, modelId: string): Promise<void> {
+  return transact(ctx, async (tx) => {
+    const facts = found((await getModelRecord(tx, modelId)).facts ?? undefined);
+    await tx.db
+      .replaceInto('modelFacts')
+      .values({ modelId, facts: toJson({ ...facts, withdrawn: true }) })
+      .execute();
+    await markCatalogueChanged(tx);
   });
 }

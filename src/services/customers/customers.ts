@@ -3,8 +3,9 @@ import type { Customer, CustomerDetails } from '@/domain/customer';
 import { Refusal } from '@/domain/refusal';
 import { fold } from '@/domain/search';
 import { now, transact, type Context } from '../context';
-import { fromJson, matchesSearch, toJson } from '../db/columns';
+import { fromJson, toJson } from '../db/columns';
 import type { Tables } from '../db/schema';
+import { inText, matchesSearch } from '../db/search';
 import { found } from '../found';
 import { listMedia } from '../media/media';
 import { removeMediaFiles } from '../media/mediaFiles';
@@ -73,7 +74,7 @@ export async function listCustomers(
   const rows = await ctx.db
     .selectFrom('customers')
     .select(['id', 'type', 'name', 'phone', 'billingAddress'])
-    .where(matchesSearch(['searchText'], search))
+    .where(matchesSearch(search, inText))
     .orderBy('searchText')
     .limit(limit)
     .execute();

@@ -1,6 +1,3 @@
-import { sql, type RawBuilder, type SqlBool } from 'kysely';
-import { searchWords } from '@/domain/search';
-
 /** A text column that holds a `Value` as JSON. */
 export type Json<Value> = string & { readonly holds: Value };
 
@@ -10,16 +7,6 @@ export function toJson<Value>(value: Value): Json<Value> {
 
 export function fromJson<Value>(json: Json<Value>): Value {
   return JSON.parse(json) as Value;
-}
-
-/** True where every word of a query is in one of these columns of folded text. */
-export function matchesSearch(columns: readonly string[], query: string): RawBuilder<SqlBool> {
-  const text = sql.join(
-    columns.map((column) => sql.ref(column)),
-    sql` || ' ' || `,
-  );
-  const tests = searchWords(query).map((word) => sql`instr(lower(${text}), ${word}) > 0`);
-  return sql<SqlBool>`(${sql.join([sql`1`, ...tests], sql` and `)})`;
 }
 
 /** Triggers by which the database itself refuses to change or delete rows, those `when` picks out. */

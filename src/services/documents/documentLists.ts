@@ -3,8 +3,8 @@ import type { InvoiceKind } from '@/domain/frozenDocument';
 import type { Cents } from '@/domain/money';
 import { isExpired, type QuoteStatus } from '@/domain/quote';
 import { today, type Context } from '../context';
-import { matchesSearch } from '../db/columns';
-import { invoiceStatus, type InvoiceStatus } from '../invoices/balances';
+import { inCustomer, inNumber, inProjectCustomer, matchesSearch } from '../db/search';
+import type { InvoiceStatus } from '../invoices/balances';
 
 interface Summary {
   id: string;
@@ -36,8 +36,6 @@ interface Filter<Status> {
   limit?: number;
 }
 
-const SEARCHED = ['number', 'customers.searchText'];
-
 /** Newest first. */
 export async function listQuotes(
   ctx: Context,
@@ -49,7 +47,14 @@ export async function listQuotes(
     limit = -1,
   }: Filter<QuoteStatus> & { sentBefore?: IsoDate },
 ): Promise<QuoteSummary[]> {
-  let query = ctx.db
+  let page = ctx.db
+    .selectFrom('quotes')
+    .select('number')
+    .where(matchesSearch(search, inNumber, inProjectCustomer));
+  if (sentBefore) page = page.where('sentAt', '<', sentBefore);
+  if (status) page = page.where('status', '=', status);
+  if (projectId) page = page.where('projectId', '=', projectId);
+  const rows = await ctx.db
     .selectFrom('quotes')
     .innerJoin('projects', 'projects.id', 'projectId')
     .innerJoin('customers', 'customers.id', 'customerId')
@@ -63,11 +68,9 @@ export async function listQuotes(
       'totalTtc',
       'name as customerName',
     ])
-    .where(matchesSearch(SEARCHED, search));
-  if (sentBefore) query = query.where('sentAt', '<', sentBefore);
-  if (status) query = query.where('quotes.status', '=', status);
-  if (projectId) query = query.where('projectId', '=', projectId);
-  const rows = await query.orderBy('number', 'desc').limit(limit).execute();
+    .where('number', 'in', page.orderBy('number', 'desc').limit(limit))
+    .orderBy('number', 'desc')
+    .execute();
   const date = today(ctx);
   return rows.map(({ validUntil, ...row }) => ({
     ...row,
@@ -88,25 +91,31 @@ export async function listInvoices(
     limit = -1,
   }: Filter<InvoiceStatus> & { quoteId?: string; dueBefore?: IsoDate },
 ): Promise<InvoiceSummary[]> {
-  let query = ctx.db
+  const ids = ctx.db.selectFrom('invoices').select('id');
+  let page = ctx.db
+    .selectFrom('invoiceStates')
+    .select('number')
+    .where(matchesSearch(search, inNumber, inCustomer));
+  if (status) page = page.where('status', '=', status);
+  if (dueBefore) page = page.where('dueDate', '<', dueBefore);
+  if (projectId) page = page.where('invoiceId', 'in', ids.where('projectId', '=', projectId));
+  if (quoteId) page = page.where('invoiceId', 'in', ids.where('quoteId', '=', quoteId));
+  const rows = await ctx.db
     .selectFrom('invoices')
-    .innerJoin('customers', 'customers.id', 'customerId')
+    .innerJoin('invoiceStates', 'invoiceId', 'id')
     .select([
-      'invoices.id',
-      'number',
+      'id',
+      'invoices.number',
       'kind',
       'issueDate',
-      'dueDate',
+      'invoices.dueDate',
       'totalTtc',
       'buyerName as customerName',
-      invoiceStatus.as('status'),
+      'status',
     ])
-    .where(matchesSearch(SEARCHED, search));
-  if (status) query = query.where(invoiceStatus, '=', status);
-  if (projectId) query = query.where('projectId', '=', projectId);
-  if (dueBefore) query = query.where('dueDate', '<', dueBefore);
-  if (quoteId) query = query.where('quoteId', '=', quoteId);
-  const rows = await query.orderBy('number', 'desc').limit(limit).execute();
+    .where('invoices.number', 'in', page.orderBy('number', 'desc').limit(limit))
+    .orderBy('invoices.number', 'desc')
+    .execute();
   const date = today(ctx);
   return rows.map(({ dueDate, ...row }) => ({
     ...row,

@@ -18,7 +18,7 @@ export const invoiceStatus = sql<InvoiceStatus>`(case when invoices.kind = 'cred
 
 /** Call it in each transaction that issues, credits or pays an invoice. */
 export async function refreshState(tx: Context, invoiceId: string): Promise<void> {
-  await sql`replace into invoiceStates select id, number, ${invoiceStatus}, dueDate from invoices where id = ${invoiceId}`.execute(
+  await sql`replace into invoiceStates select id, number, customerId, ${invoiceStatus}, dueDate from invoices where id = ${invoiceId}`.execute(
     tx.db,
   );
 }

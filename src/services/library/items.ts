@@ -1,7 +1,7 @@
 import type { ItemDetails, LibraryItem } from '@/domain/library';
 import { fold } from '@/domain/search';
 import type { Context } from '../context';
-import { matchesSearch } from '../db/columns';
+import { inText, matchesSearch } from '../db/search';
 import type { Tables } from '../db/schema';
 
 export function itemSearchText({
@@ -24,7 +24,7 @@ export async function listItems(
   const rows = await ctx.db
     .selectFrom('libraryItems')
     .selectAll()
-    .where(matchesSearch(['searchText'], search))
+    .where(matchesSearch(search, inText))
     .orderBy('kind')
     .orderBy('searchText')
     .limit(limit)

@@ -1,6 +1,7 @@
 import { ACTIVE_STATUSES, type Project } from '@/domain/project';
 import type { Context } from '../context';
-import { fromJson, matchesSearch } from '../db/columns';
+import { fromJson } from '../db/columns';
+import { inCustomer, inText, matchesSearch } from '../db/search';
 
 export interface ProjectSummary extends Pick<Project, 'id' | 'title' | 'status' | 'siteAddress'> {
   customerName: string;
@@ -18,13 +19,18 @@ export async function listProjects(
   ctx: Context,
   { search = '', activeOnly, customerId, limit = -1 }: Filter,
 ): Promise<ProjectSummary[]> {
-  let query = ctx.db
+  let page = ctx.db
+    .selectFrom('projects')
+    .select('id')
+    .where(matchesSearch(search, inText, inCustomer));
+  if (activeOnly) page = page.where('status', 'in', ACTIVE_STATUSES);
+  if (customerId) page = page.where('customerId', '=', customerId);
+  const rows = await ctx.db
     .selectFrom('projects')
     .innerJoin('customers', 'customers.id', 'customerId')
     .select(['projects.id', 'title', 'status', 'siteAddress', 'name as customerName'])
-    .where(matchesSearch(['projects.searchText', 'customers.searchText'], search));
-  if (activeOnly) query = query.where('status', 'in', ACTIVE_STATUSES);
-  if (customerId) query = query.where('customerId', '=', customerId);
-  const rows = await query.orderBy('projects.updatedAt', 'desc').limit(limit).execute();
+    .where('projects.id', 'in', page.orderBy('updatedAt', 'desc').limit(limit))
+    .orderBy('projects.updatedAt', 'desc')
+    .execute();
   return rows.map((row) => ({ ...row, siteAddress: fromJson(row.siteAddress) }));
 }

@@ -25,5 +25,5 @@ export const customersSchema = [
     createdAt TEXT NOT NULL,
     updatedAt TEXT NOT NULL
   ) STRICT`,
-  `CREATE INDEX customers_by_name ON customers (searchText)`,
+  `CREATE INDEX customers_by_name ON customers (searchText, id)`,
 ];

@@ -8,8 +8,14 @@ import { frozenRows, type Json } from '../columns';
 
 export interface InvoiceTables {
   payments: JournalEntry;
-  /** What the journal and the credit notes come to, kept so that a list by status reads only its own rows. */
-  invoiceStates: { invoiceId: string; number: string; status: InvoiceStatus; dueDate: IsoDate };
+  /** What the journal and the credit notes come to, kept with what lists filter by, so that they read narrow rows. */
+  invoiceStates: {
+    invoiceId: string;
+    number: string;
+    customerId: string;
+    status: InvoiceStatus;
+    dueDate: IsoDate;
+  };
   invoiceDrafts: {
     id: string;
     projectId: string;
@@ -77,10 +83,12 @@ export const invoicesSchema = [
   `CREATE TABLE invoiceStates (
     invoiceId TEXT PRIMARY KEY REFERENCES invoices,
     number TEXT NOT NULL,
+    customerId TEXT NOT NULL,
     status TEXT NOT NULL,
     dueDate TEXT NOT NULL
   ) STRICT`,
-  `CREATE INDEX invoiceStates_by_status ON invoiceStates (status, number, dueDate, invoiceId)`,
+  `CREATE INDEX invoiceStates_by_status ON invoiceStates (status, number, dueDate, customerId)`,
+  `CREATE INDEX invoiceStates_by_number ON invoiceStates (number, customerId)`,
   `CREATE TABLE invoiceDrafts (
     id TEXT PRIMARY KEY,
     projectId TEXT NOT NULL REFERENCES projects ON DELETE CASCADE,

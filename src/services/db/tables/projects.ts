@@ -23,8 +23,8 @@ export const projectsSchema = [
     createdAt TEXT NOT NULL,
     updatedAt TEXT NOT NULL
   ) STRICT`,
-  `CREATE INDEX projects_by_customer ON projects (customerId)`,
-  `CREATE INDEX projects_by_update ON projects (updatedAt)`,
+  `CREATE INDEX projects_by_customer ON projects (customerId, id)`,
+  `CREATE INDEX projects_by_update ON projects (updatedAt, id, customerId, searchText)`,
   `CREATE INDEX projects_by_status ON projects (status, updatedAt)`,
   `CREATE TABLE history (
     id TEXT PRIMARY KEY,

@@ -45,7 +45,8 @@ export const quotesSchema = [
     content TEXT NOT NULL
   ) STRICT`,
   `CREATE INDEX quotes_by_project ON quotes (projectId)`,
-  `CREATE INDEX quotes_by_status ON quotes (status, number)`,
+  `CREATE INDEX quotes_by_status ON quotes (status, number, projectId, sentAt)`,
+  `CREATE INDEX quotes_by_number ON quotes (number, projectId)`,
   `CREATE TRIGGER signed_quotes_no_update
    BEFORE UPDATE OF id, number, revision, projectId, status, issueDate, validUntil, totalHt,
      totalTtc, signedAt, signerName, content ON quotes WHEN OLD.status = 'signed'

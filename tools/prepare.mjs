@@ -1,0 +1,14 @@
+// Builds what the package ships. `prepare` is the one script that npm runs both for `npm pack` and for
+// an install from git. It also runs after each install in a checkout, where there is nothing to build.
+import { execSync } from 'node:child_process';
+import { existsSync } from 'node:fs';
+import { relative } from 'node:path';
+
+const { INIT_CWD = '.', npm_command: command } = process.env;
+const inCheckout = existsSync(INIT_CWD) && !relative('.', INIT_CWD).startsWith('..');
+
+if (command === 'pack' || !inCheckout) {
+  // The build installs this clone's own packages, wherever the user asked for the command to go.
+  const env = { ...process.env, npm_config_global: 'false', npm_config_location: 'user' };
+  execSync('npm run -s build:web && npm run -s build:cli', { env, stdio: ['ignore', 2, 2] });
+}
