@@ -3,6 +3,7 @@ import type { Content } from 'pdfmake/interfaces';
 import { attachFacturX, type OpenPdf } from './attachFacturX';
 import { faces, getFace } from './faces';
 import { coverCharacters, MAIN_FONTS, type FontName, type LoadFont } from './fonts';
+import { dropLastMargins } from './lastMargins';
 import { INK, MARGIN, styles } from './style';
 
 export interface Layout {
@@ -35,6 +36,7 @@ export async function render(
 ): Promise<Uint8Array<ArrayBuffer>> {
   const foot = { text: footer, style: 'small', fontSize: 7 };
   await installFonts(load, [...MAIN_FONTS, ...(await coverCharacters([content, foot], load))]);
+  dropLastMargins(content);
   pdfMake.setUrlAccessPolicy(() => false);
   const pdf = pdfMake.createPdf({
     version: '1.7',

@@ -7,6 +7,8 @@ import { seedSigned } from '@tests/support/signed';
 import { fonts } from '@/platform/fonts.node';
 import { getInvoicePdf } from '@/services/invoices/invoices';
 import { coverCharacters, MAIN_FONTS } from './fonts';
+import { render } from './render';
+import { cells } from './style';
 
 async function invoice(lines, customer = {}) {
   const { ctx } = await openDevice();
@@ -82,4 +84,12 @@ test('the certification prints with a reduced rate only, and penalties for a bus
   const business = await pdfText((await invoice([line('100')], { type: 'company' })).bytes);
   expect([/rénovation énergétique/.test(consumer), /40 €/.test(consumer)]).toEqual([true, false]);
   expect([/certifie/.test(business), /40 €/.test(business)]).toEqual([false, true]);
+});
+
+test('a box that ends at the foot of a page leaves no blank page after it', async () => {
+  for (let top = 700; top < 730; top += 4) {
+    const part = () => [{ text: 'Haut', margin: [0, 0, 0, top] }, { stack: [cells(['Cadre'])] }];
+    const content = [...part(), { stack: part(), pageBreak: 'before' }];
+    await expectTidyPages(await render({ title: 'Essai', footer: '', content }, fonts.load));
+  }
 });

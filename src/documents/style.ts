@@ -1,8 +1,8 @@
 import type { Content, ContentText, CustomTableLayout, StyleDictionary } from 'pdfmake/interfaces';
 
 export const INK = '#14181C';
-export const MUTED = '#4A535C';
-export const RULE = '#C6CCD2';
+const MUTED = '#4A535C';
+const RULE = '#C6CCD2';
 export const WASH = '#EEF0F2';
 export const ACCENT = '#FF6D1A';
 export const MARGIN = 40;

@@ -6,7 +6,7 @@ import { eurosToCents } from './money';
 export const MANIFEST_PATH = 'catalogue/manifest.json';
 export const PUBLISHED_PATH = /^(catalogue|diagnostics)\/[a-z0-9][a-z0-9.-]*\.json$/;
 export const MAX_MANIFEST_BYTES = 100_000;
-export const MAX_FILE_BYTES = 20_000_000;
+const MAX_FILE_BYTES = 20_000_000;
 
 /** A date, with a further digit for a second release that day. Versions sort as text. */
 export const versionSchema = z.string().regex(/^\d{4}\.\d\d\.\d\d(\.\d)?$/);

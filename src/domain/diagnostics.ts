@@ -4,7 +4,7 @@ import { compact, fold, searchWords } from './search';
 const sentences = z.array(z.string().min(1)).min(1);
 
 /** General guidance for one kind of fault, or for a symptom that shows no code. */
-export const guideSchema = z.object({
+const guideSchema = z.object({
   id: z.string().min(1),
   title: z.string().min(1),
   /** Listed among the symptoms. */
@@ -15,7 +15,7 @@ export const guideSchema = z.object({
   /** In order, after the safety checks that open every list. */
   checks: sentences,
 });
-export type Guide = z.output<typeof guideSchema>;
+type Guide = z.output<typeof guideSchema>;
 
 export const faultCodeSchema = z.object({
   brand: z.string().min(1),
@@ -26,7 +26,7 @@ export const faultCodeSchema = z.object({
   tier: z.enum(['A', 'B', 'C']),
   source: z.string().min(1),
 });
-export type FaultCode = z.output<typeof faultCodeSchema>;
+type FaultCode = z.output<typeof faultCodeSchema>;
 
 export const guidanceSchema = z.object({ safety: sentences, guides: z.array(guideSchema) });
 

@@ -2,7 +2,7 @@ import type { Message } from '@/i18n/message';
 import { daysBetween, localDate, type IsoDate, type IsoInstant } from './dates';
 import { Refusal } from './refusal';
 
-export const TRIAL_DAYS = 14;
+const TRIAL_DAYS = 14;
 export const WITHOUT_PRO = {
   outdoorUnits: 1,
   indoorUnits: 3,

@@ -22,7 +22,7 @@ export function formatNumber(value: number, language: Language, decimals = 0, un
 }
 
 /** An amount with no currency sign. */
-export function formatAmount(amount: Cents, language: Language): string {
+function formatAmount(amount: Cents, language: Language): string {
   return formatDecimal(centsToDecimal(amount), language);
 }
 

@@ -1,5 +1,4 @@
-export const LANGUAGES = ['fr', 'en'] as const;
-export type Language = (typeof LANGUAGES)[number];
+export type Language = 'fr' | 'en';
 
 /** A text in both languages. One with parameters is a function that returns a `Message`. */
 export type Message = Readonly<Record<Language, string>>;

@@ -50,7 +50,7 @@ export interface Outbox {
   print(pdf: OutgoingFile): Promise<void>;
 }
 
-export interface PickedContact {
+interface PickedContact {
   name: string;
   company: string;
   phone: string;

@@ -42,12 +42,13 @@ function CellView({
       )}
     </>
   );
-  if (!cell.onPress) return <View style={[styles.cell, width]}>{content}</View>;
+  const tight = columns > 2 && styles.tight;
+  if (!cell.onPress) return <View style={[styles.cell, tight, width]}>{content}</View>;
   return (
     <Pressable
       role="button"
       onPress={press}
-      style={({ pressed }) => [styles.cell, width, pressed && styles.pressed]}
+      style={({ pressed }) => [styles.cell, tight, width, pressed && styles.pressed]}
     >
       {content}
     </Pressable>
@@ -79,5 +80,6 @@ const useStyles = themed((colours) => ({
     borderBottomWidth: 1,
     borderColor: colours.rule,
   },
+  tight: { paddingRight: 2 },
   pressed: { backgroundColor: colours.pressed },
 }));

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 import type { Label } from '@/i18n/message';
 import { Icon, type Glyph } from './Icon';
+import { Labelled, type LabelProps } from './Labelled';
 import { useT } from './language';
 import { Text } from './Text';
 import { themed } from './theme';
@@ -12,15 +13,14 @@ export interface Option<Value extends string> {
   value: Value;
   label: Label;
   icon?: Glyph;
+  /** A dot that stands for the label, which is then only spoken. */
+  dot?: { colour: string; size: number };
 }
 
-export interface ChoiceProps<Value extends string> {
-  label: Label;
-  hideLabel?: boolean;
+export interface ChoiceProps<Value extends string> extends LabelProps {
   options: readonly Option<Value>[];
   value: Value | null;
   onChange: (value: Value) => unknown;
-  error?: Label;
 }
 
 function Key({
@@ -33,42 +33,46 @@ function Key({
   onPress: () => unknown;
 }): ReactElement {
   const styles = useStyles();
+  const t = useT();
   const { press } = usePress(onPress);
   const ink = checked ? 'plate' : 'ink';
   return (
     <Pressable
       role="radio"
+      aria-label={option.dot && t(option.label)}
       aria-checked={checked}
       onPress={press}
       style={({ pressed }) => [styles.key, pressed && styles.pressed, checked && styles.checked]}
     >
       {option.icon && <Icon glyph={option.icon} colour={ink} size={16} />}
-      <Text variant="label" colour={ink} align="center" style={styles.label}>
-        {option.label}
-      </Text>
+      {option.dot ? (
+        <View
+          style={[
+            styles.dot,
+            { backgroundColor: option.dot.colour, width: option.dot.size, height: option.dot.size },
+          ]}
+        />
+      ) : (
+        <Text variant="label" colour={ink} align="center" style={styles.label}>
+          {option.label}
+        </Text>
+      )}
     </Pressable>
   );
 }
 
 /** One of a few options, all in view. More than about six go in a Select. */
 export function Choice<Value extends string>({
-  label,
-  hideLabel,
   options,
   value,
   onChange,
-  error,
+  ...labels
 }: ChoiceProps<Value>): ReactElement {
   const styles = useStyles();
   const t = useT();
   return (
-    <View style={styles.field}>
-      {!hideLabel && (
-        <Text variant="label" colour="muted">
-          {label}
-        </Text>
-      )}
-      <View role="radiogroup" aria-label={t(label)} style={styles.keys}>
+    <Labelled {...labels}>
+      <View role="radiogroup" aria-label={t(labels.label)} style={styles.keys}>
         {options.map((option) => (
           <Key
             key={option.value}
@@ -78,17 +82,11 @@ export function Choice<Value extends string>({
           />
         ))}
       </View>
-      {error ? (
-        <Text role="alert" variant="small" colour="bad">
-          {error}
-        </Text>
-      ) : null}
-    </View>
+    </Labelled>
   );
 }
 
 const useStyles = themed((colours) => ({
-  field: { gap: space.xs },
   keys: { flexDirection: 'row', flexWrap: 'wrap', gap: space.xs },
   key: {
     flexGrow: 1,
@@ -106,6 +104,7 @@ const useStyles = themed((colours) => ({
     borderRadius: size.radius,
   },
   label: { flexShrink: 1 },
+  dot: { borderRadius: size.target, borderWidth: 2, borderColor: colours.rule },
   pressed: { backgroundColor: colours.pressed },
   checked: { backgroundColor: colours.ink, borderColor: colours.ink },
 }));

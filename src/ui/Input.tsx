@@ -2,24 +2,17 @@ import { useState, type ReactElement, type Ref } from 'react';
 import { TextInput, View, type TextInputInstance, type TextInputProps } from 'react-native';
 import type { Label } from '@/i18n/message';
 import { Icon, type Glyph } from './Icon';
+import { Labelled, type LabelProps } from './Labelled';
 import { useT } from './language';
 import { Text } from './Text';
 import { themed, useColours } from './theme';
 import { size, space, typeScale } from './tokens';
 
-export interface InputProps extends Omit<
-  TextInputProps,
-  'placeholder' | 'style' | 'onBlur' | 'onFocus'
-> {
-  label: Label;
-  /** The label is only spoken: the placeholder or the context shows it. */
-  hideLabel?: boolean;
+export interface InputProps
+  extends LabelProps, Omit<TextInputProps, 'placeholder' | 'style' | 'onBlur' | 'onFocus'> {
   placeholder?: Label;
-  hint?: Label;
-  error?: Label;
   unit?: string;
   icon?: Glyph;
-  fill?: boolean;
   onBlur?: () => void;
   ref?: Ref<TextInputInstance>;
 }
@@ -41,12 +34,7 @@ export function Input({
   const t = useT();
   const [focused, setFocused] = useState(false);
   return (
-    <View style={[styles.field, fill && styles.fill]}>
-      {!hideLabel && (
-        <Text variant="label" colour="muted">
-          {label}
-        </Text>
-      )}
+    <Labelled label={label} hideLabel={hideLabel} hint={hint} error={error} fill={fill}>
       <View style={[styles.box, focused && styles.focused, error ? styles.invalid : null]}>
         {icon && <Icon glyph={icon} colour="muted" size={20} />}
         <TextInput
@@ -67,23 +55,11 @@ export function Input({
           </Text>
         ) : null}
       </View>
-      {error ? (
-        <Text role="alert" variant="small" colour="bad">
-          {error}
-        </Text>
-      ) : null}
-      {hint && !error ? (
-        <Text variant="small" colour="muted">
-          {hint}
-        </Text>
-      ) : null}
-    </View>
+    </Labelled>
   );
 }
 
 const useStyles = themed((colours) => ({
-  field: { gap: space.xs },
-  fill: { flex: 1, minWidth: 0, alignSelf: 'flex-start' },
   box: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -1,9 +1,10 @@
 import Check from 'lucide-react-native/icons/check';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState, type ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
+import { Pressable } from 'react-native';
 import type { ChoiceProps } from './Choice';
 import { Icon } from './Icon';
+import { Labelled } from './Labelled';
 import { useT } from './language';
 import { Plate } from './Plate';
 import { Row } from './Row';
@@ -18,40 +19,28 @@ const text = {
 
 /** One of many options, picked in a sheet. */
 export function Select<Value extends string>({
-  label,
-  hideLabel,
   options,
   value,
   onChange,
-  error,
+  ...labels
 }: ChoiceProps<Value>): ReactElement {
   const styles = useStyles();
   const t = useT();
   const [open, setOpen] = useState(false);
   const shown = options.find((option) => option.value === value)?.label ?? text.choose;
   return (
-    <View style={styles.field}>
-      {!hideLabel && (
-        <Text variant="label" colour="muted">
-          {label}
-        </Text>
-      )}
+    <Labelled {...labels}>
       <Pressable
         role="button"
-        aria-label={`${t(label)}, ${t(shown)}`}
+        aria-label={`${t(labels.label)}, ${t(shown)}`}
         onPress={() => setOpen(true)}
         style={({ pressed }) => [styles.box, pressed && styles.pressed]}
       >
         <Text fill>{shown}</Text>
         <Icon glyph={ChevronDown} colour="muted" size={18} />
       </Pressable>
-      {error ? (
-        <Text role="alert" variant="small" colour="bad">
-          {error}
-        </Text>
-      ) : null}
       {open && (
-        <Sheet title={label} onClose={() => setOpen(false)}>
+        <Sheet title={labels.label} onClose={() => setOpen(false)}>
           <Plate flush>
             {options.map((option) => (
               <Row
@@ -68,12 +57,11 @@ export function Select<Value extends string>({
           </Plate>
         </Sheet>
       )}
-    </View>
+    </Labelled>
   );
 }
 
 const useStyles = themed((colours) => ({
-  field: { gap: space.xs },
   box: {
     minHeight: size.target,
     flexDirection: 'row',

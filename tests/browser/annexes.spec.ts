@@ -147,7 +147,8 @@ test('accepting the work installs the project and offers the balance, and a rese
   await field(page, 'Deposit').fill('30');
   await button(page, 'Done').click();
   await button(page, 'Sign').click();
-  await confirmSignature(page, 'Deposit invoice');
+  await confirmSignature(page);
+  await expect(shown(page, /^Deposit invoice$/i)).toBeVisible();
   await chooseFromMenu(page, 'Open the project');
   await tab(page, 'Documents').last().click();
   await button(page, 'New acceptance report').click();

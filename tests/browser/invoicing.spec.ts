@@ -46,7 +46,8 @@ test('a 30 % deposit is signed, paid, balanced, partly credited and exported @bo
   await expect(page.getByRole('img', { name: 'Page 2' })).toBeAttached();
   await button(page, 'Close').click();
   await expect(page.getByRole('checkbox', { checked: true })).toHaveCount(0);
-  await confirmSignature(page, 'Deposit invoice');
+  await confirmSignature(page);
+  await expect(shown(page, /^Deposit invoice$/i)).toBeVisible();
   expect(await downloadedText(page, 'Send the signed quote')).toMatch(
     /Sous-total 1 100,00.*Médiation Exemple.*RÉTRACTATION.*SHA-256/,
   );

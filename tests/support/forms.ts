@@ -3,7 +3,7 @@ import { createForm, getForm, saveForm, type NewForm } from '@/services/forms/fo
 import { prepareForm, signForm } from '@/services/forms/signForm';
 import { drawing } from './records';
 
-export const formSigners = {
+const formSigners = {
   installer: { name: 'Technicien Exemple', role: 'Frigoriste', drawing },
   customer: { name: 'Hélène Exemple', role: 'Propriétaire', drawing },
 };

@@ -1,10 +1,9 @@
 import { basename } from 'node:path';
 import type { PublishedModel } from '@/domain/catalogueFormat';
 import { centsToDecimal } from '@/domain/money';
-import { isComplete, preselect, readPrices, REJECTIONS } from '@/domain/priceList';
+import { REJECTIONS } from '@/domain/priceList';
 import { compact } from '@/domain/search';
-import { fileAt } from '@/platform/filePicker.node';
-import { openPriceList } from '@/services/library/priceImport';
+import { NO_HEADER, readPriceFile } from '../readPriceFile';
 import { SourceError } from './sourceTable';
 
 /** Gives the models that a manufacturer's price list names their list price. */
@@ -12,12 +11,9 @@ export async function withListPrices(
   models: readonly PublishedModel[],
   path: string,
 ): Promise<PublishedModel[]> {
-  const sheets = await openPriceList(await fileAt(path));
-  const layout = preselect(sheets);
-  const sheet = sheets[layout.sheet];
-  if (!sheet || !isComplete(layout))
-    throw new SourceError(`${basename(path)}: no header names a reference and a price before tax`);
-  const { rows, rejected } = readPrices(sheet, layout);
+  const list = await readPriceFile(path);
+  if (!list) throw new SourceError(`${basename(path)}: ${NO_HEADER}`);
+  const { rows, rejected, layout } = list;
   const known = new Set(models.map(({ id }) => compact(id)));
   const bad = rejected.find(({ reference }) => known.has(compact(reference)));
   if (bad)

@@ -23,10 +23,7 @@ export const NATURE_FIELDS: Record<Nature, string> = {
 export const kilograms = (grams: number | null): string =>
   grams ? formatNumber(grams / 1000, 'fr', 3) : '';
 
-export function describeParty(
-  { name, regNo }: { name: string; regNo: string },
-  address: Address,
-): string {
+function describeParty({ name, regNo }: { name: string; regNo: string }, address: Address): string {
   return [name, addressOnOneLine(address), regNo && describeRegNo(regNo)]
     .filter(Boolean)
     .join('\n');

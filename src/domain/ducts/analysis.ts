@@ -3,7 +3,7 @@ import { isGrille, type DuctNetwork, type Side } from './network';
 import type { FixedLoss } from './tables';
 import { treeOf, type Branch, type Tree } from './tree';
 
-export const FLAGS = ['tooFast', 'unitAirflow'] as const;
+const FLAGS = ['tooFast', 'unitAirflow'] as const;
 export type ProblemKind =
   | (typeof FLAGS)[number]
   | 'noUnit'

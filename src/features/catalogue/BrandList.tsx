@@ -5,7 +5,7 @@ import { Plate } from '@/ui/Plate';
 import { Row } from '@/ui/Row';
 import { ProBadge } from './ModelRow';
 
-export const brandsTitle = { en: 'Brands', fr: 'Marques' };
+const brandsTitle = { en: 'Brands', fr: 'Marques' };
 
 export function BrandList({
   catalogue,

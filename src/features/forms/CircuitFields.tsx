@@ -30,7 +30,7 @@ export function describeDuty(circuit: Circuit): Message | null {
 }
 
 /** What the form around says of its circuit, as far as it can be read. */
-export function useTypedCircuit(): Circuit {
+function useTypedCircuit(): Circuit {
   const { fluid, gwp, chargeG, permanentDetection } = useFormikContext<
     Record<keyof Filling, string> & { permanentDetection: boolean }
   >().values;

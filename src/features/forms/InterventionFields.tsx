@@ -1,4 +1,5 @@
 import { useFormikContext } from 'formik';
+import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement } from 'react';
 import { leakRuleOf } from '@/domain/fluids';
 import { asItStands } from '@/domain/forms/form';
@@ -80,7 +81,9 @@ function Quantities(): ReactElement {
           {detailed && <NumberField name="reuseG" label={text.reuse} unit={unit} />}
         </Column>
       </Inline>
-      {!detailed && <Button variant="quiet" label={text.more} onPress={() => setDetailed(true)} />}
+      {!detailed && (
+        <Button variant="quiet" icon={Plus} label={text.more} onPress={() => setDetailed(true)} />
+      )}
     </>
   );
 }

@@ -121,7 +121,10 @@ function InvoiceView({ invoice, entries, followUp }: InvoiceFile): ReactElement 
   ];
   return (
     <Screen
-      title={documentTitle(document)}
+      title={documentTitle({
+        ...document,
+        kind: document.kind === 'creditNote' ? 'creditNote' : 'invoice',
+      })}
       subtitle={document.buyer.name}
       scroll={false}
       actions={[

@@ -1,5 +1,5 @@
 export const libraryText = {
-  title: { en: 'Library and kits', fr: 'Biblio\u00adthèque et kits' },
+  title: { en: 'Library and kits', fr: 'Bibliothèque et kits' },
   myPrices: { en: 'My prices', fr: 'Mes prix' },
   importHint: { en: 'Import a supplier’s price list', fr: 'Importer un tarif fournisseur' },
   items: { en: 'Items', fr: 'Articles' },

@@ -137,7 +137,11 @@ const Pad = observer(function Pad({ projectId, over, sketch }: Props): ReactElem
             hideLabel
             value={pen}
             onChange={setPen}
-            options={keysOf(pens).map((value) => ({ value, label: text[value] }))}
+            options={keysOf(pens).map((value) => ({
+              value,
+              label: text[value],
+              dot: { colour: pens[value], size: 28 },
+            }))}
           />
           <Choice
             label={text.width}

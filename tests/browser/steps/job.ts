@@ -94,7 +94,7 @@ export async function drawSignature(page: Page) {
   await browser.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
 }
 
-export async function confirmSignature(page: Page, kind = 'Invoice') {
+export async function confirmSignature(page: Page) {
   await drawSignature(page);
   for (const box of await page
     .getByRole('checkbox', { checked: false })
@@ -102,7 +102,7 @@ export async function confirmSignature(page: Page, kind = 'Invoice') {
     .then((boxes) => boxes.reverse()))
     await box.click();
   await button(page, 'Confirm').dblclick();
-  await expect(page.getByRole('heading', { name: new RegExp(`^${kind} F-`) })).toBeVisible();
+  await expect(page.getByRole('heading', { name: /^Invoice F-/ })).toBeVisible();
 }
 
 export async function chooseFromMenu(page: Page, item: string) {
