@@ -1,9 +1,10 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig } from '@playwright/test';
 
 export default defineConfig({
   testDir: 'tests/browser',
   fullyParallel: true,
-  workers: '100%',
+  workers: availableParallelism(),
   timeout: 120_000,
   expect: { timeout: Number(process.env.PATIENCE_MS ?? 15_000) },
   // A click can land just as late content moves its target. A test that needed a retry is listed as flaky.

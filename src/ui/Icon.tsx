@@ -4,7 +4,7 @@ import CircleDashed from 'lucide-react-native/icons/circle-dashed';
 import CircleX from 'lucide-react-native/icons/circle-x';
 import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useColours } from './theme';
 import { size as sizes, type Colours, type Tone } from './tokens';
@@ -26,11 +26,15 @@ interface Props {
   size?: number;
 }
 
-export function Icon({ glyph: Drawn, colour = 'ink', size = sizes.icon }: Props): ReactElement {
+export const Icon = memo(function Icon({
+  glyph: Drawn,
+  colour = 'ink',
+  size = sizes.icon,
+}: Props): ReactElement {
   const colours = useColours();
   return (
     <View aria-hidden>
       <Drawn color={colours[colour]} size={size} />
     </View>
   );
-}
+});

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
 import type { Label } from '@/i18n/message';
 import { useT } from './language';
@@ -21,7 +21,7 @@ const styles = StyleSheet.create({
   right: { textAlign: 'right' },
 });
 
-export function Text({
+export const Text = memo(function Text({
   children,
   variant = 'body',
   colour = 'ink',
@@ -40,4 +40,4 @@ export function Text({
       {t(children)}
     </NativeText>
   );
-}
+});

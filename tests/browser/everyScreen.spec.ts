@@ -98,15 +98,17 @@ test('the tour has every route', () => {
 });
 
 for (const [group, stops] of Object.entries(GROUPS)) {
+  // The site's screens are those whose layout differs most on a tablet.
+  const sizes = group === 'site' || process.env.SHOTS ? '@both' : '';
   test.describe(() => {
     test.use({
       colorScheme: async ({}, provide, { project: { name } }) =>
         provide(name === 'tablet' && !process.env.SHOTS ? 'dark' : 'light'),
     });
 
-    test(`no serious axe finding, and nothing clipped at 130 %: ${group} @both`, async ({ page }, {
-      project: { name },
-    }) => {
+    test(`no serious axe finding, and nothing clipped at 130 %: ${group} ${sizes}`, async ({
+      page,
+    }, { project: { name } }) => {
       test.slow();
       await restoreAtFirstLaunch(page, 'tests/formats/1/backup.tar');
       const findings = [];

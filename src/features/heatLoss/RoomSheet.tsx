@@ -1,6 +1,6 @@
 import { useFormikContext } from 'formik';
 import Copy from 'lucide-react-native/icons/copy';
-import type { ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { G_COEFFICIENTS } from '@/domain/building';
 import { coolingTerms, roomLossW, totalW } from '@/domain/heatLoss';
 import { roomSchema, typedRoom, type Room } from '@/domain/room';
@@ -56,14 +56,15 @@ function Fields({
   room: start,
   onDuplicate,
   onClose,
-}: Props): ReactElement {
+  schema,
+}: Props & { schema: ReturnType<typeof roomSchema> }): ReactElement {
   const language = useLanguage();
   const { setFieldValue } = useFormikContext();
   const { submit } = useFormControls();
   const presets = useRoomPresets(climate.zone);
   const { values } = presets;
   // The figures do not wait for the room to have a name.
-  const room = roomSchema(winterC).safeParse({ ...values, name: values.name || '-' }).data;
+  const room = schema.safeParse({ ...values, name: values.name || '-' }).data;
   const lossW = room && roomLossW(room, winterC);
   return (
     <Sheet
@@ -153,14 +154,15 @@ function Fields({
 export function RoomSheet(props: Props): ReactElement {
   const { projectId, study, room, onClose } = props;
   const ctx = useServices();
+  const schema = useMemo(() => roomSchema(study.winterC), [study.winterC]);
   return (
     <Form
-      schema={roomSchema(study.winterC)}
+      schema={schema}
       draftKey={`room:${projectId}:${room.id ?? room.name}`}
       initialValues={typedRoom(room, useLanguage())}
       onSubmit={(parsed) => saveRoom(ctx, projectId, room.id, parsed).then(onClose)}
     >
-      <Fields {...props} />
+      <Fields {...props} schema={schema} />
     </Form>
   );
 }

@@ -1,6 +1,10 @@
 // A search that finds nothing reads every record, so each test here needs only a narrow index.
 import { sql, type RawBuilder, type SqlBool } from 'kysely';
 import { searchWords } from '@/domain/search';
+import type { Db } from './schema';
+
+/** A word is common from this many customers. */
+const COMMON = 100;
 
 /** Where a word may be found. */
 type Place = (word: string) => RawBuilder<SqlBool>;
@@ -14,15 +18,44 @@ export function matchesSearch(query: string, ...places: Place[]): RawBuilder<Sql
   return sql<SqlBool>`(${sql.join([sql`1`, ...tests], sql` and `)})`;
 }
 
-export const inText: Place = (word) => sql`instr(searchText, ${word})`;
+/** A search word holds only letters and digits, so it has no wildcard. */
+export const inText: Place = (word) => sql`searchText glob ${`*${word}*`}`;
 
 /** A document's number holds one letter, and digits. */
 export const inNumber: Place = (word) =>
   /^([a-z]|\d+)$/.test(word) ? sql`instr(number, ${word.toUpperCase()})` : sql`0`;
 
-// The plus keeps SQLite on the index that gives the list's order, so it stops at the first page.
-export const inCustomer: Place = (word) =>
-  sql`+customerId in (select id from customers where ${inText(word)})`;
-
-export const inProjectCustomer: Place = (word) =>
-  sql`+projectId in (select id from projects where customerId in (select id from customers where ${inText(word)}))`;
+/**
+ * The customer's text, for rows with a `customerId` or a `projectId`. A rare word is looked up from its
+ * few customers. A common one is tested row by row, since the first page then fills at once.
+ */
+export async function inCustomer(
+  db: Db,
+  query: string,
+  link: 'customerId' | 'projectId',
+): Promise<Place> {
+  const holders = new Map<string, string[]>();
+  for (const word of searchWords(query)) {
+    const rows = await db
+      .selectFrom('customers')
+      .select('id')
+      .where(inText(word))
+      .limit(COMMON)
+      .execute();
+    if (rows.length < COMMON)
+      holders.set(
+        word,
+        rows.map(({ id }) => id),
+      );
+  }
+  return (word) => {
+    const ids = holders.get(word);
+    const test: RawBuilder<SqlBool> = ids
+      ? sql`customerId in (${sql.join(ids)})`
+      : sql`(select ${inText(word)} from customers where id = customerId)`;
+    if (link === 'customerId') return test;
+    return ids
+      ? sql`projectId in (select id from projects where ${test})`
+      : sql`(select ${test} from projects where id = projectId)`;
+  };
+}

@@ -2,14 +2,15 @@ import { expect, test } from 'vitest';
 import { openDevice } from '@tests/support/device';
 import { customer, line, seedProject } from '@tests/support/records';
 import { sign } from '@tests/support/signed';
-import { updateCustomer } from '../customers/customers';
+import { createCustomer, updateCustomer } from '../customers/customers';
 import { creditInvoice } from '../invoices/creditNotes';
 import { listProjects } from '../projects/projectList';
 import { createQuote } from '../quotes/quotes';
 import { listInvoices, listQuotes } from './documentLists';
 
-test('each word of a search may be in the number or in the customer’s details', async () => {
+test.each([0, 120])('a search reads numbers and customers, among %i namesakes', async (others) => {
   const { ctx } = await openDevice();
+  for (let n = 0; n < others; n++) await createCustomer(ctx, { ...customer, name: 'Zoé Martel' });
   const invoices = [];
   for (const name of ['Éloi Martin', 'Zoé Marchand']) {
     const { customerId, projectId } = await seedProject(ctx);

@@ -3,7 +3,7 @@ import type { InvoiceKind } from '@/domain/frozenDocument';
 import type { Cents } from '@/domain/money';
 import { isExpired, type QuoteStatus } from '@/domain/quote';
 import { today, type Context } from '../context';
-import { inCustomer, inNumber, inProjectCustomer, matchesSearch } from '../db/search';
+import { inCustomer, inNumber, matchesSearch } from '../db/search';
 import type { InvoiceStatus } from '../invoices/balances';
 
 interface Summary {
@@ -50,7 +50,7 @@ export async function listQuotes(
   let page = ctx.db
     .selectFrom('quotes')
     .select('number')
-    .where(matchesSearch(search, inNumber, inProjectCustomer));
+    .where(matchesSearch(search, inNumber, await inCustomer(ctx.db, search, 'projectId')));
   if (sentBefore) page = page.where('sentAt', '<', sentBefore);
   if (status) page = page.where('status', '=', status);
   if (projectId) page = page.where('projectId', '=', projectId);
@@ -95,7 +95,7 @@ export async function listInvoices(
   let page = ctx.db
     .selectFrom('invoiceStates')
     .select('number')
-    .where(matchesSearch(search, inNumber, inCustomer));
+    .where(matchesSearch(search, inNumber, await inCustomer(ctx.db, search, 'customerId')));
   if (status) page = page.where('status', '=', status);
   if (dueBefore) page = page.where('dueDate', '<', dueBefore);
   if (projectId) page = page.where('invoiceId', 'in', ids.where('projectId', '=', projectId));

@@ -22,7 +22,7 @@ export async function listProjects(
   let page = ctx.db
     .selectFrom('projects')
     .select('id')
-    .where(matchesSearch(search, inText, inCustomer));
+    .where(matchesSearch(search, inText, await inCustomer(ctx.db, search, 'customerId')));
   if (activeOnly) page = page.where('status', 'in', ACTIVE_STATUSES);
   if (customerId) page = page.where('customerId', '=', customerId);
   const rows = await ctx.db

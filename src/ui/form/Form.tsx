@@ -21,7 +21,7 @@ import { useServices } from '../services';
 import { useQueryOnce } from '../useQuery';
 
 const DRAFT_DELAY_MS = 250;
-/** What a valid change sets off may redraw a whole quote, so it waits until the key itself is painted. */
+/** Validation redraws the form twice, and a valid change may redraw a whole quote: both wait until the key is painted. */
 const FOLLOW_DELAY_MS = 30;
 
 const text = {
@@ -73,7 +73,7 @@ function LiveForm<Values extends FormikValues, Parsed>(
   const pendingDraft = useRef<(() => void) | null>(null);
   const formik = useFormik<Values>({
     initialValues: start,
-    validateOnBlur: true,
+    validateOnChange: false,
     onSubmit: () => undefined,
     validate: (values) =>
       (schema.safeParse(values).error?.issues ?? []).reduceRight<FormikErrors<Values>>(
@@ -99,12 +99,16 @@ function LiveForm<Values extends FormikValues, Parsed>(
       formDraft(draftKey).set(ctx, typed).catch(overlays.fail);
     };
   });
+  const follow = useEffectEvent(() => {
+    pendingChange.current?.();
+    void formik.validateForm();
+  });
   useEffect(() => {
     if (formik.values === formik.initialValues) return;
     pendingChange.current?.();
     changed(formik.values);
     const timers = [
-      setTimeout(() => pendingChange.current?.(), FOLLOW_DELAY_MS),
+      setTimeout(follow, FOLLOW_DELAY_MS),
       setTimeout(() => pendingDraft.current?.(), DRAFT_DELAY_MS),
     ];
     return () => timers.forEach(clearTimeout);
