@@ -4,10 +4,10 @@ import { execSync } from 'node:child_process';
 import { existsSync } from 'node:fs';
 import { relative } from 'node:path';
 
-const { INIT_CWD = '.', npm_command: command } = process.env;
-const inCheckout = existsSync(INIT_CWD) && !relative('.', INIT_CWD).startsWith('..');
+const calledFrom = process.env.INIT_CWD ?? '.';
+const inCheckout = existsSync(calledFrom) && !relative('.', calledFrom).startsWith('..');
 
-if (command === 'pack' || !inCheckout) {
+if (process.env.npm_command === 'pack' || !inCheckout) {
   // The build installs this clone's own packages, wherever the user asked for the command to go.
   const env = { ...process.env, npm_config_global: 'false', npm_config_location: 'user' };
   execSync('npm run -s build:web && npm run -s build:cli', { env, stdio: ['ignore', 2, 2] });
