@@ -15,6 +15,7 @@ const esModules = [
 ];
 
 module.exports = {
+  maxWorkers: 2,
   testTimeout: 180_000,
   projects: ['ios', 'android'].map((platform) => {
     const { watchPlugins, passWithNoTests, ...preset } = require(

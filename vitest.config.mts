@@ -10,6 +10,7 @@ export default defineConfig(({ mode }) => ({
       process.env.CERFA_BLANK ? 'tests/official/*.check.ts' : '{src,tools,tests}/**/*.test.ts',
     ],
     exclude: ['**/*.phone.test.ts'],
+    maxWorkers: '100%',
     env: { TZ: 'Europe/Paris' },
     setupFiles: ['tests/support/seedProperties.ts'],
     testTimeout: mode === 'soak' ? 3_600_000 : 120_000,
