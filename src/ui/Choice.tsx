@@ -13,8 +13,8 @@ export interface Option<Value extends string> {
   value: Value;
   label: Label;
   icon?: Glyph;
-  /** A dot that stands for the label, which is then only spoken. */
-  dot?: { colour: string; size: number };
+  /** A colour, shown in place of the label, which is then only spoken. */
+  swatch?: string;
 }
 
 export interface ChoiceProps<Value extends string> extends LabelProps {
@@ -39,19 +39,14 @@ function Key({
   return (
     <Pressable
       role="radio"
-      aria-label={option.dot && t(option.label)}
+      aria-label={option.swatch && t(option.label)}
       aria-checked={checked}
       onPress={press}
       style={({ pressed }) => [styles.key, pressed && styles.pressed, checked && styles.checked]}
     >
       {option.icon && <Icon glyph={option.icon} colour={ink} size={16} />}
-      {option.dot ? (
-        <View
-          style={[
-            styles.dot,
-            { backgroundColor: option.dot.colour, width: option.dot.size, height: option.dot.size },
-          ]}
-        />
+      {option.swatch ? (
+        <View style={[styles.swatch, { backgroundColor: option.swatch }]} />
       ) : (
         <Text variant="label" colour={ink} align="center" style={styles.label}>
           {option.label}
@@ -104,7 +99,7 @@ const useStyles = themed((colours) => ({
     borderRadius: size.radius,
   },
   label: { flexShrink: 1 },
-  dot: { borderRadius: size.target, borderWidth: 2, borderColor: colours.rule },
+  swatch: { width: 28, height: 28, borderRadius: 14, borderWidth: 2, borderColor: colours.rule },
   pressed: { backgroundColor: colours.pressed },
   checked: { backgroundColor: colours.ink, borderColor: colours.ink },
 }));

@@ -140,7 +140,7 @@ const Pad = observer(function Pad({ projectId, over, sketch }: Props): ReactElem
             options={keysOf(pens).map((value) => ({
               value,
               label: text[value],
-              dot: { colour: pens[value], size: 28 },
+              swatch: pens[value],
             }))}
           />
           <Choice
