@@ -11,9 +11,7 @@ import {
   startQuote,
 } from './steps/job';
 
-test('a 30 % deposit is signed, paid, balanced, partly credited and exported @both', async ({
-  page,
-}) => {
+test('a 30 % deposit is signed, paid, balanced, partly credited and exported', async ({ page }) => {
   await startQuote(page);
   await button(page, 'Section').click();
   await field(page, 'Section').fill('Salon');

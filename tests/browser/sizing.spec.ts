@@ -2,7 +2,7 @@ import { button, expect, field, marked, option, shown, test } from './app';
 import { agree, downloadedText, onboard } from './steps/job';
 import { addRoom } from './steps/rooms';
 
-test('from a postcode to an adopted system and its sizing note @both', async ({ page }) => {
+test('from a postcode to an adopted system and its sizing note', async ({ page }) => {
   await onboard(page);
   await button(page, 'New job').click();
   await field(page, 'Name').fill('Hélène Exemple');

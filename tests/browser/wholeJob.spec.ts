@@ -11,7 +11,7 @@ import {
 import { referenceJob } from './steps/referenceJob';
 import { addRoom } from './steps/rooms';
 
-test('the whole job survives a reload, and calls no other server @both', async ({
+test('the whole job survives a reload, and calls no other server', async ({
   page,
   context,
   baseURL,
