@@ -8,6 +8,7 @@ import { ports } from '@/platform/ports';
 import type { Context } from '@/services/context';
 import { getLicenceStatus } from '@/services/licence/licence';
 import { syncPurchases, watchStore } from '@/services/licence/store';
+import { removeOldCopies } from '@/services/oldCopies';
 import { openContext } from '@/services/openContext';
 import { preferences } from '@/services/preferences';
 import { Appearance } from '@/ui/Appearance';
@@ -34,6 +35,7 @@ async function start(): Promise<Context> {
     void syncPurchases(ctx);
   });
   void watchStore(ctx);
+  void removeOldCopies(ctx);
   return ctx;
 }
 

@@ -13,5 +13,7 @@ export function createFiles(root: string): Files {
     uri: async (folder, name) => pathToFileURL(join(root, folder, name)).href,
     remove: (folder, name) => rm(join(root, folder, name)),
     clear: (folder) => rm(join(root, folder), { recursive: true, force: true }),
+    // Node reads and writes files where they are.
+    removeCopies: async () => undefined,
   };
 }

@@ -12,6 +12,11 @@ async function fileOf(folder: string, name: string): Promise<File> {
   return (await (await directory(folder)).getFileHandle(name)).getFile();
 }
 
+/** The one copy that a browser makes: that of a backup on its way out. */
+export async function outgoingFile(): Promise<FileSystemFileHandle> {
+  return (await navigator.storage.getDirectory()).getFileHandle('outgoing', { create: true });
+}
+
 export const files: Files = {
   async write(folder, name, bytes) {
     const stream = await (
@@ -33,5 +38,10 @@ export const files: Files = {
     await (
       await navigator.storage.getDirectory()
     ).removeEntry((await directory(folder)).name, { recursive: true });
+  },
+  async removeCopies(before) {
+    const handle = await outgoingFile();
+    if ((await handle.getFile()).lastModified < before.getTime())
+      await (await navigator.storage.getDirectory()).removeEntry(handle.name);
   },
 };

@@ -15,6 +15,7 @@ export function createOutbox(folder: string): Outbox {
     async shareStream({ name }, stream) {
       await mkdir(folder, { recursive: true });
       await pipeline(stream, createWriteStream(join(folder, name)));
+      return true;
     },
     print: (pdf) => share([pdf]),
   };

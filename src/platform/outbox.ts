@@ -40,7 +40,7 @@ export const outbox: Outbox = {
       file.delete();
       throw error;
     }
-    await Share.open({ urls: [file.uri], type: mimeType, failOnCancel: false });
+    return (await Share.open({ urls: [file.uri], type: mimeType, failOnCancel: false })).success;
   },
 
   async print(pdf) {

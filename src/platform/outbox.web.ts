@@ -1,4 +1,5 @@
 import type { Outbox } from '@/services/ports';
+import { outgoingFile } from './files.web';
 
 function download(name: string, content: Blob): void {
   const link = Object.assign(document.createElement('a'), {
@@ -22,11 +23,10 @@ export const outbox: Outbox = {
 
   // It goes through a file, since a blob that is built in memory has a size limit.
   async shareStream({ name }, stream) {
-    const file = await (
-      await navigator.storage.getDirectory()
-    ).getFileHandle('outgoing', { create: true });
+    const file = await outgoingFile();
     await stream.pipeTo(await file.createWritable());
     download(name, await file.getFile());
+    return true;
   },
 
   // expo-print would print the app's own page on web, so the browser's PDF viewer gets the file.

@@ -45,8 +45,11 @@ export interface OutgoingFile {
 export interface Outbox {
   /** Opens the share sheet, or downloads on web. Whether anything was sent cannot be known. */
   share(files: readonly OutgoingFile[], note?: { subject: string; body: string }): Promise<void>;
-  /** Shares a file too large to hold in memory, once all of it is written. */
-  shareStream(file: Omit<OutgoingFile, 'bytes'>, stream: ReadableStream<Bytes>): Promise<void>;
+  /**
+   * Shares a file too large to hold in memory, once all of it is written. False if the sheet reports a
+   * cancel, which Android may also do after a good send.
+   */
+  shareStream(file: Omit<OutgoingFile, 'bytes'>, stream: ReadableStream<Bytes>): Promise<boolean>;
   print(pdf: OutgoingFile): Promise<void>;
 }
 
@@ -93,6 +96,8 @@ export interface Files {
   uri(folder: string, name: string): Promise<string>;
   remove(folder: string, name: string): Promise<void>;
   clear(folder: string): Promise<void>;
+  /** Removes the copies that picking, converting and sharing made before that moment. */
+  removeCopies(before: Date): Promise<void>;
 }
 
 /** The server of catalogue files, and the only one that the app ever calls. */

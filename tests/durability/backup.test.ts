@@ -1,5 +1,5 @@
 import { hash } from 'node:crypto';
-import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
+import { readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { gzipSync } from 'node:zlib';
 import * as fc from 'fast-check';
@@ -170,6 +170,16 @@ test('a backup that cannot be written says so, frees the database, and does not 
   };
   await expect(shareBackup({ ...ctx, outbox }, () => undefined)).rejects.toThrow('ENOSPC');
   expect(await countNotBackedUp(ctx)).toBe(1);
+});
+
+test('a picture whose file is lost is counted, and the rest is still backed up and restored', async () => {
+  const old = await openDevice();
+  const { id } = await addMedia(old.ctx, (await seedSigned(old.ctx)).projectId, 'photo', picture);
+  rmSync(join(old.folder, 'records', `${id}.full.jpg`));
+  expect(await shareBackup(old.ctx, () => undefined)).toBe(1);
+  const { ctx } = await newDevice();
+  await restore(ctx, await backUp(old));
+  expect(await numberOf(ctx)).toBe('F-2027-0002');
 });
 
 test('what is deleted leaves no picture or PDF behind', async () => {

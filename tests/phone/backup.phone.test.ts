@@ -3,7 +3,7 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { File, Paths } from 'expo-file-system';
 import Share from 'react-native-share';
 import { ports } from '@/platform/ports';
-import { getContents } from '@/services/backup/contents';
+import { getContents, lastBackup } from '@/services/backup/contents';
 import { applyRestore, stageRestore } from '@/services/backup/restore';
 import { shareBackup } from '@/services/backup/writeBackup';
 import { readMedia } from '@/services/media/mediaFiles';
@@ -37,4 +37,23 @@ test('a backup made under Node opens on a phone, and so does the phone’s own',
   await shareBackup(ctx, () => undefined);
   await restore(Share.open.mock.calls[0][0].urls[0]);
   expect(ctx.storage.slot).toBe('records-3');
+});
+
+test('a backup whose share sheet was cancelled counts only if the user says that it was saved', async () => {
+  const ctx = await openContext(ports);
+  const counts = async (success, answer) => {
+    await lastBackup.clear(ctx);
+    Share.open.mockResolvedValueOnce({ success });
+    await shareBackup(
+      ctx,
+      () => undefined,
+      async () => answer,
+    );
+    return (await lastBackup.get(ctx)).at !== null;
+  };
+  expect([
+    await counts(false, false),
+    await counts(false, true),
+    await counts(true, false),
+  ]).toEqual([false, true, true]);
 });

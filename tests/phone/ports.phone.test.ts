@@ -2,7 +2,7 @@ import UPNG from '@pdf-lib/upng';
 import { getDocumentAsync } from 'expo-document-picker';
 import { fetch } from 'expo/fetch';
 import { Contact, requestPermissionsAsync } from 'expo-contacts';
-import { File, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import { ImageManipulator } from 'expo-image-manipulator';
 import { launchImageLibraryAsync, requestCameraPermissionsAsync } from 'expo-image-picker';
 import { printAsync } from 'expo-print';
@@ -39,6 +39,19 @@ test('sharing goes through the cache folder, and a reported cancel is no failure
   expect([type, failOnCancel]).toEqual(['application/pdf', false]);
   expect(urls[0]).toMatch(/^file:.*cache/);
   expect(await new File(urls[0]).bytes()).toEqual(pdf.bytes);
+});
+
+test('old copies leave the cache folder, and recent ones and other files stay', async () => {
+  async function write(folder) {
+    new Directory(Paths.cache, folder).create({ idempotent: true });
+    const file = new File(Paths.cache, folder, 'copy');
+    await file.write(pdf.bytes);
+    return file;
+  }
+  const files = [];
+  for (const folder of ['ImagePicker', 'large', 'fonts', 'outbox']) files.push(await write(folder));
+  await ports.files.removeCopies(new Date(files.at(-1).lastModified));
+  expect(files.map(({ exists }) => exists)).toEqual([false, false, true, true]);
 });
 
 test('printing is given the PDF itself', async () => {

@@ -32,6 +32,13 @@ export function BackupScreen(): ReactElement {
   const { ask, toast } = useOverlays();
   const [run, progress] = useProgress(text.writing);
 
+  async function backUp(): Promise<void> {
+    const wasKept = (): Promise<boolean> =>
+      ask({ title: text.keptTitle, body: text.keptBody, confirm: text.kept });
+    const unreadable = await run((onProgress) => shareBackup(ctx, onProgress, wasKept));
+    if (unreadable > 0) void ask({ title: text.title, body: text.unreadable(unreadable) });
+  }
+
   async function undo(): Promise<void> {
     if (
       !(await ask({ title: text.undo, body: text.undoBody, confirm: text.undo, destructive: true }))
@@ -45,14 +52,7 @@ export function BackupScreen(): ReactElement {
   return (
     <Screen
       title={text.title}
-      footer={
-        <Button
-          label={text.backUp}
-          icon={Save}
-          variant="primary"
-          onPress={() => run((onProgress) => shareBackup(ctx, onProgress))}
-        />
-      }
+      footer={<Button label={text.backUp} icon={Save} variant="primary" onPress={backUp} />}
     >
       <Loaded query={useQuery(getState, '')}>
         {({ last, since, restoredAt, jumps }) => (

@@ -22,6 +22,16 @@ export const text = {
     ),
   backUp: { en: 'Back up now', fr: 'Sauvegarder maintenant' },
   writing: { en: 'Writing the backup', fr: 'Écriture de la sauvegarde' },
+  unreadable: (count: number): Message => ({
+    en: `Pictures that can no longer be read on this device: ${count}. The backup holds everything else.`,
+    fr: `Images devenues illisibles sur cet appareil : ${count}. La sauvegarde contient tout le reste.`,
+  }),
+  keptTitle: { en: 'Did you save the file?', fr: 'Avez-vous enregistré le fichier ?' },
+  keptBody: {
+    en: 'Sharing seems to have been cancelled. A backup counts only once it has left this device.',
+    fr: 'Le partage semble avoir été annulé. Une sauvegarde ne compte qu’une fois sortie de cet appareil.',
+  },
+  kept: { en: 'Yes, it is saved', fr: 'Oui, il est enregistré' },
   restore: { en: 'Restore a backup', fr: 'Restaurer une sauvegarde' },
   checking: { en: 'Checking the backup', fr: 'Vérification de la sauvegarde' },
   wait: { en: 'Keep the app open.', fr: 'Laissez l’application ouverte.' },

@@ -19,11 +19,11 @@ const sealOf = (hashing: Hashing, names: string[]): Promise<string> =>
   hashing.sha256(new TextEncoder().encode(names.join('\n')));
 
 /** Hands `send` the archive as a stream, which `fill` feeds no faster than it is read. */
-export async function writeArchive(
+export async function writeArchive<Sent>(
   hashing: Hashing,
   fill: (add: AddEntry) => Promise<void>,
-  send: (archive: ReadableStream<Bytes>) => Promise<void>,
-): Promise<void> {
+  send: (archive: ReadableStream<Bytes>) => Promise<Sent>,
+): Promise<Sent> {
   const { readable, controller } = createTarPacker();
   const names: string[] = [];
 
@@ -48,7 +48,7 @@ export async function writeArchive(
 
   const packing = pack().catch((error: unknown) => controller.error(error));
   try {
-    await send(readable as ReadableStream<Bytes>);
+    return await send(readable as ReadableStream<Bytes>);
   } catch (error) {
     // It may hold the database, and would wait for ever on a stream that no one reads.
     controller.error(error);

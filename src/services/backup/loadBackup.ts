@@ -5,7 +5,6 @@ import type { Context } from '../context';
 import { migrate } from '../db/migrate';
 import { MIGRATIONS } from '../db/schema';
 import { withDatabase, type Slot } from '../db/slots';
-import { MEDIA_SIZES, mediaFile } from '../media/mediaFiles';
 import type { PickedFile, SqlConnection, SqlValue } from '../ports';
 import { readArchive, type Entry } from './archive';
 import { archiveText as text } from './archiveText';
@@ -76,7 +75,6 @@ export function loadBackup(
   return withDatabase(ctx.databases, slot, async (connection) => {
     let tables = new Map<string, string[]>();
     let createdAt = '';
-    const pictures = new Set<string>();
 
     async function take({ kind, name, bytes }: Entry): Promise<void> {
       if (kind === 'header') {
@@ -98,18 +96,11 @@ export function loadBackup(
           await ctx.hashing.sha256(bytes),
           bytes,
         ]);
-      } else {
-        await ctx.files.write(slot, name, bytes);
-        pictures.add(name);
-      }
+      } else await ctx.files.write(slot, name, bytes);
     }
 
     await readArchive(ctx.hashing, file, take, onProgress);
-    const media = await connection.execute('SELECT id FROM media', []);
-    const whole = media.every(({ id }) =>
-      MEDIA_SIZES.every((size) => pictures.has(mediaFile(String(id), size))),
-    );
-    if (!whole || (await connection.execute('PRAGMA foreign_key_check', [])).length > 0)
+    if ((await connection.execute('PRAGMA foreign_key_check', [])).length > 0)
       throw new Refusal(text.altered);
     await connection.execute('COMMIT', []);
     return createdAt;

@@ -48,12 +48,18 @@ async function addTable(tx: Context, name: string, add: AddEntry): Promise<void>
   await flush();
 }
 
-/** Streams every record and file to the share sheet. The licence is not in the database, so it stays out. */
+/**
+ * Streams every record and file to the share sheet. The licence is not in the database, so it stays out.
+ * Returns how many pictures could not be read: a lost photo must not keep the invoices from being saved.
+ */
 export async function shareBackup(
   ctx: Context,
   onProgress: (share: number) => void,
-): Promise<void> {
+  /** Asked when the share sheet reports a cancel. Only a file that was kept counts as the last backup. */
+  wasKept: () => Promise<boolean> = async () => false,
+): Promise<number> {
   const at = now(ctx);
+  const unreadable = new Set<string>();
   let issued = 0;
 
   async function fill(add: AddEntry): Promise<void> {
@@ -87,17 +93,19 @@ export async function shareBackup(
       return pictures;
     });
     for (const { id } of media) {
-      for (const size of MEDIA_SIZES)
-        await add({
-          kind: 'media',
-          name: mediaFile(id, size),
-          bytes: await readMedia(ctx, id, size),
-        });
+      for (const size of MEDIA_SIZES) {
+        const bytes = await readMedia(ctx, id, size).catch(() => null);
+        if (bytes) await add({ kind: 'media', name: mediaFile(id, size), bytes });
+        else unreadable.add(id);
+      }
       onProgress(++done / total);
     }
   }
 
   const file = { name: `sauvegarde-${APP}-${today(ctx)}.tar`, mimeType: 'application/x-tar' };
-  await writeArchive(ctx.hashing, fill, (archive) => ctx.outbox.shareStream(file, archive));
-  await lastBackup.set(ctx, { at, issued });
+  const sent = await writeArchive(ctx.hashing, fill, (archive) =>
+    ctx.outbox.shareStream(file, archive),
+  );
+  if (sent || (await wasKept())) await lastBackup.set(ctx, { at, issued });
+  return unreadable.size;
 }
