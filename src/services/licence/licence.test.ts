@@ -120,6 +120,26 @@ test('Pro cannot come first, lasts 30 days past its last confirmation, and gains
   expect(await tierOn('03-08')).toBe('pro');
 });
 
+test('a subscriber whose clock once ran years ahead gets Pro back by restoring, and a trial gets nothing', async () => {
+  for (const [products, tier] of [
+    [['lifetime', 'pro'], 'pro'],
+    [[], 'expired'],
+  ]) {
+    const { ctx, setTime } = await openDevice({ licence: 'trial' });
+    const owned = {
+      state: 'owned',
+      expiresAt: '2028-01-06T09:00:00Z',
+      acknowledge: async () => {},
+    };
+    const restore = async () => products.map((product) => ({ ...owned, product }));
+    for (const year of [2027, 2037, 2027]) {
+      setTime(`${year}-01-07T09:00:00Z`);
+      await restorePurchases({ ...ctx, billing: { ...ctx.billing, restore } });
+    }
+    expect((await getLicenceStatus(ctx)).tier).toBe(tier);
+  }
+});
+
 test('the example uses no number and no quota, cannot be signed, and goes without a trace', async () => {
   const { ctx } = await openDevice({ licence: 'trial' });
   await loadExample(ctx);

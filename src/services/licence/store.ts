@@ -1,7 +1,7 @@
 import { ownsLifetime, proNeedsLifetime } from '@/domain/licence';
 import { withPurchases, type Product } from '@/domain/purchases';
 import { Refusal } from '@/domain/refusal';
-import type { Context } from '../context';
+import { today, type Context } from '../context';
 import type { StoreOffers, StorePurchase } from '../ports';
 import { getLicenceStatus, updateLicence } from './licence';
 
@@ -22,6 +22,16 @@ async function take(ctx: Context, purchases: readonly StorePurchase[]): Promise<
   ctx.changes.notify();
   for (const purchase of purchases)
     if (purchase.state !== 'pending') await purchase.acknowledge().catch(() => undefined);
+}
+
+/**
+ * For an answer that took the network, and so a clock that is about right. A subscriber's device may have
+ * shown a later date once, which would otherwise count as the end of every period to come.
+ */
+async function takeOnline(ctx: Context, purchases: readonly StorePurchase[]): Promise<void> {
+  if (purchases.some(({ product, state }) => product === 'pro' && state === 'owned'))
+    await updateLicence(ctx, (licence) => ({ ...licence, lastSeen: today(ctx) }));
+  await take(ctx, purchases);
 }
 
 /** A store that cannot be reached changes nothing, so nobody waits for this or hears of its failure. */
@@ -56,7 +66,7 @@ export async function buy(
     throw new Refusal(proNeedsLifetime);
   const purchases = await orRefuse(ctx.billing.buy(product));
   if (purchases === 'cancelled') return purchases;
-  await take(ctx, purchases);
+  await takeOnline(ctx, purchases);
   return purchases.some((purchase) => purchase.product === product && purchase.state === 'owned')
     ? 'bought'
     : 'pending';
@@ -65,6 +75,6 @@ export async function buy(
 /** True if the store knows of a purchase. */
 export async function restorePurchases(ctx: Context): Promise<boolean> {
   const purchases = await orRefuse(ctx.billing.restore());
-  await take(ctx, purchases);
+  await takeOnline(ctx, purchases);
   return purchases.some(({ state }) => state === 'owned');
 }
