@@ -66,6 +66,8 @@ function drawing(network: DuctNetwork, { sections }: Analysis, plan: Uint8Array 
       ? [
           {
             image: jpegUri(plan),
+            // At full strength, walls look like ducts.
+            opacity: 0.4,
             width: network.plan.width * scale,
             relativePosition: at({ x: 0, y: 0 }),
           },

@@ -33,3 +33,11 @@ export function boxAround(points: readonly Point[], least: number): Box {
   const [[x, width], [y, height]] = [span('x'), span('y')];
   return { x, y, width, height };
 }
+
+/** `margin` widens the box on each side, as a share of its size. */
+export function holds({ x, y, width, height }: Box, point: Point, margin = 0): boolean {
+  return (
+    Math.abs(point.x - x - width / 2) <= width * (0.5 + margin) &&
+    Math.abs(point.y - y - height / 2) <= height * (0.5 + margin)
+  );
+}

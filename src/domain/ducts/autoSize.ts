@@ -9,6 +9,7 @@ import { RECT_SIDES_MM, ROUND_SIZES_MM } from './tables';
 import type { Branch } from './tree';
 
 const USUAL_HEIGHT_MM = 200;
+const PRESSURE_STEP_PA = 10;
 /** Keeps a sum that is added up in another order from crossing the limit. */
 const MARGIN_PA = 1e-6;
 const ROUND_LADDER = ROUND_SIZES_MM.map((diameterMm): DuctSize => ({ shape: 'round', diameterMm }));
@@ -154,4 +155,13 @@ export function autoSize(network: DuctNetwork): DuctNetwork {
       return { ...section, size: rung?.ladder[rung.rank] ?? section.size };
     }),
   };
+}
+
+/** Sizes it for the unit's maximum, and sets the unit to the first step above what that needs. Null if it cannot be raised. */
+export function raiseAndSize(network: DuctNetwork): DuctNetwork | null {
+  const { availablePa, maxPa } = network.unit;
+  if (availablePa === null || maxPa === null || maxPa <= availablePa) return null;
+  const sized = autoSize({ ...network, unit: { ...network.unit, availablePa: maxPa } });
+  const neededPa = Math.ceil(analyse(sized).totalPa / PRESSURE_STEP_PA) * PRESSURE_STEP_PA;
+  return { ...sized, unit: { ...sized.unit, availablePa: Math.min(maxPa, neededPa) } };
 }

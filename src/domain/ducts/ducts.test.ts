@@ -2,8 +2,19 @@ import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { Refusal } from '../refusal';
 import { analyse, damperPa } from './analysis';
-import { autoSize } from './autoSize';
-import { link, place, remove, shareByLoads, split, withNode, withSection } from './editing';
+import { autoSize, raiseAndSize } from './autoSize';
+import {
+  inLineWith,
+  link,
+  place,
+  remove,
+  shareByLoads,
+  split,
+  withNode,
+  withRooms,
+  withSection,
+} from './editing';
+import { placeLabels } from './labels';
 import { EMPTY_NETWORK, isGrille, type DuctNetwork } from './network';
 import { partsOf } from './parts';
 import { ROUND_SIZES_MM } from './tables';
@@ -113,6 +124,14 @@ test('sizing keeps locked sizes and a rectangle’s height, and says when nothin
   expect(() => autoSize(link(fork, 2, 3))).toThrow(/closes a loop/);
 });
 
+test('a unit is raised to the first step that is enough, and never past its maximum', () => {
+  const raised = (maxPa) => raiseAndSize({ ...fork, unit: { ...unit, availablePa: 30, maxPa } });
+  expect([150, 38].map((maxPa) => raised(maxPa).unit.availablePa)).toEqual([50, 38]);
+  expect(errorsOf(raised(38))).toEqual([]);
+  expect([raised(null), raised(30)]).toEqual([null, null]);
+  expect(() => raised(34)).toThrow('No standard sizes fit');
+});
+
 test('each error names its place', () => {
   const roomy = autoSize(fork);
   expect(errorsOf(roomy)).toEqual([]);
@@ -176,9 +195,9 @@ test('the airflow is shared by room loads, less what is typed', () => {
   expect(airflows(network)).toEqual([240, 240, 120]);
   const typed = withNode(network, 3, { airflowM3h: 200 });
   expect(airflows(typed)).toEqual([200, 200, 200]);
-  expect(airflows(shareByLoads(typed, [rooms[0], { ...rooms[1], loadW: 4000 }]))).toEqual([
-    100, 100, 400,
-  ]);
+  expect(
+    airflows(shareByLoads(withRooms(typed, [rooms[0], { ...rooms[1], loadW: 4000 }]))),
+  ).toEqual([100, 100, 400]);
 });
 
 test('cutting a section keeps its length, and the parts add up by size', () => {
@@ -197,4 +216,48 @@ test('a network past the size limit is refused', () => {
   expect(() => draw(...Array.from({ length: 500 }, (_, n) => ['supply', 0, n, 1]))).toThrow(
     Refusal,
   );
+});
+
+const labelsOf = (network) =>
+  placeLabels(network, analyse(network), {
+    places: new Map(network.nodes.map((node) => [node.id, node])),
+    frame: { x: -60, y: -100, width: 480, height: 480 },
+    language: 'fr',
+  });
+
+test('a label gives size, length, velocity and drop where there is room', () => {
+  expect(
+    labelsOf(autoSize(fork)).find(({ type, id }) => type === 'section' && id === 2).words,
+  ).toMatch(/^T2 Ø200 · 4\sm\n2,7\sm\/s · 2,7\sPa$/);
+});
+
+test('figures cover no node and no other figures', () => {
+  const spot = fc.tuple(fc.nat(), fc.nat(70), fc.nat(70));
+  const overlap = (a, b) =>
+    a.x < b.x + b.width && b.x < a.x + a.width && a.y < b.y + b.height && b.y < a.y + a.height;
+  fc.assert(
+    fc.property(fc.array(spot, { maxLength: 15 }), (spots) => {
+      const network = draw(
+        ...spots.map(([from, x, y], rank) => ['supply', from % (rank + 1), x / 10, y / 10]),
+      );
+      const figures = labelsOf(network).filter(({ words }) => words.includes('/'));
+      const stops = network.nodes.map(({ x, y }) => ({
+        x: x - 14,
+        y: y - 14,
+        width: 28,
+        height: 28,
+      }));
+      for (const label of figures)
+        expect([...figures, ...stops].filter((other) => overlap(label, other))).toEqual([label]);
+    }),
+  );
+});
+
+test('a point within reach of being in line with another goes there', () => {
+  const others = [
+    { x: 0, y: 0 },
+    { x: 100, y: 50 },
+  ];
+  expect(inLineWith(others, { x: 93, y: 6 }, 10)).toEqual({ x: 100, y: 0 });
+  expect(inLineWith(others, { x: 89, y: 11 }, 10)).toEqual({ x: 89, y: 11 });
 });

@@ -9,6 +9,7 @@ import {
   type DuctNode,
   type DuctSection,
   type NodeKind,
+  type ServedRoom,
 } from './network';
 
 const text = {
@@ -125,19 +126,37 @@ export function withPlan(network: DuctNetwork, plan: DuctNetwork['plan']): DuctN
   };
 }
 
-/** Gives every grille its share again, by the rooms' loads as they now stand. */
-export function shareByLoads(
-  network: DuctNetwork,
-  rooms: readonly NonNullable<DuctNode['room']>[],
-): DuctNetwork {
+/** Brings each grille's room up to date. One that was deleted is dropped. */
+export function withRooms(network: DuctNetwork, rooms: readonly ServedRoom[]): DuctNetwork {
   return {
     ...network,
     nodes: network.nodes.map((node) => ({
       ...node,
-      airflowM3h: null,
       room: rooms.find(({ id }) => id === node.room?.id) ?? null,
     })),
   };
+}
+
+/** Forgets the typed airflows, so that every grille takes its share by its room's load. */
+export function shareByLoads(network: DuctNetwork): DuctNetwork {
+  return { ...network, nodes: network.nodes.map((node) => ({ ...node, airflowM3h: null })) };
+}
+
+export function withMaterial(
+  network: DuctNetwork,
+  { material, roughnessMm }: DuctSection,
+): DuctNetwork {
+  return {
+    ...network,
+    sections: network.sections.map((section) => ({ ...section, material, roughnessMm })),
+  };
+}
+
+export function neighboursOf({ nodes, sections }: DuctNetwork, id: number): DuctNode[] {
+  const ids = sections.flatMap(({ fromId, toId }) =>
+    fromId === id ? toId : toId === id ? fromId : [],
+  );
+  return nodes.filter((node) => ids.includes(node.id));
 }
 
 function nearest<Item>(
@@ -149,6 +168,13 @@ function nearest<Item>(
     .map((item) => ({ item, gap: gapOf(item) }))
     .filter(({ gap }) => gap <= reach)
     .sort((a, b) => a.gap - b.gap)[0]?.item;
+}
+
+/** Makes a duct that is nearly level or upright exactly so. */
+export function inLineWith(others: readonly Point[], point: Point, reach: number): Point {
+  const along = (axis: keyof Point): number =>
+    (nearest(others, reach, (other) => Math.abs(other[axis] - point[axis])) ?? point)[axis];
+  return { x: along('x'), y: along('y') };
 }
 
 export function nodeAt({ nodes }: DuctNetwork, point: Point, reach: number): DuctNode | undefined {

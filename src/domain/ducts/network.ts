@@ -4,13 +4,19 @@ import { USUAL_LOSSES, type Fitting, type FixedLoss, type Material } from './tab
 export type NodeKind = 'unit' | 'junction' | 'supply' | 'return';
 export type Side = 'supply' | 'return';
 
+export interface ServedRoom {
+  id: string;
+  name: string;
+  loadW: number;
+}
+
 export interface DuctNode extends Point {
   /** It is also the number in the node's name. */
   id: number;
   kind: NodeKind;
   /** A grille's. Null takes its share of the unit's airflow. */
   airflowM3h: number | null;
-  room: { id: string; name: string; loadW: number } | null;
+  room: ServedRoom | null;
 }
 
 export type DuctSize =

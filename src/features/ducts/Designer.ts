@@ -1,21 +1,36 @@
 import { action, actionBound, computed, makeObservable, observable, observableRef } from 'mobx';
 import { analyse, type Analysis, type Target } from '@/domain/ducts/analysis';
-import { link, nodeAt, place, remove, sectionAt, split, withNode } from '@/domain/ducts/editing';
+import {
+  inLineWith,
+  link,
+  neighboursOf,
+  nodeAt,
+  place,
+  remove,
+  sectionAt,
+  split,
+  withNode,
+} from '@/domain/ducts/editing';
+import { placeLabels, type DuctLabel } from '@/domain/ducts/labels';
 import {
   extentOf,
   isGrille,
   type DuctNetwork,
   type DuctNode,
   type NodeKind,
+  type ServedRoom,
 } from '@/domain/ducts/network';
-import { between, distance, type Point } from '@/domain/geometry';
+import { between, distance, holds, type Point } from '@/domain/geometry';
+import type { Language } from '@/i18n/message';
 import type { Drag, Tool } from '@/ui/canvas/Gesture';
 import { Viewport } from '@/ui/canvas/Viewport';
 import { Draft } from '@/ui/Draft';
 
-const REACH_PX = { node: 24, section: 18 };
-/** The bottom one clears the zoom buttons and a grille's label. */
-const MARGIN_PX = { side: 36, bottom: 112 };
+const REACH_PX = { node: 24, section: 18, inLine: 10 };
+/** Sections shorter than this on screen leave no room for the nodes' marks. */
+const MARKS_PX = 36;
+/** The bottom ones clear the zoom buttons, and on a grid a grille's label. */
+const MARGIN_PX = { grid: { side: 36, bottom: 112 }, plan: { side: 4, bottom: 56 } };
 const MAX_UNDO = 200;
 
 export type ToolName = 'select' | NodeKind | 'link' | 'scale';
@@ -23,9 +38,14 @@ export type Panel = Target['type'] | 'unit' | 'problems' | 'scale' | 'plan' | 'p
 
 /** The network being drawn, and what a finger does to it. One gesture or one sheet is one undo. */
 export class Designer extends Draft<DuctNetwork> implements Tool {
-  readonly viewport = new Viewport(() => extentOf(this.content), MARGIN_PX);
+  readonly viewport = new Viewport(() => ({
+    ...extentOf(this.content),
+    ...(this.content.plan ? MARGIN_PX.plan : MARGIN_PX.grid),
+  }));
   tool: ToolName;
   selected: Target | null = null;
+  /** Empty for a grille with no room. */
+  pickedRoomId: string | null = null;
   panel: Panel | null = null;
   /** The ends of a section being pulled, or of a length being measured. */
   guide: readonly Point[] = [];
@@ -33,20 +53,33 @@ export class Designer extends Draft<DuctNetwork> implements Tool {
   preview: DuctNetwork | null = null;
   past: readonly DuctNetwork[] = [];
   future: readonly DuctNetwork[] = [];
+  readonly rooms: readonly ServedRoom[];
+  private readonly language: Language;
   private changedInPanel = false;
 
-  constructor(network: DuctNetwork, save: (network: DuctNetwork) => Promise<void>) {
+  constructor(
+    { network, rooms }: { network: DuctNetwork; rooms: readonly ServedRoom[] },
+    language: Language,
+    save: (network: DuctNetwork) => Promise<void>,
+  ) {
     super(network, save);
+    this.rooms = rooms;
+    this.language = language;
     this.tool = network.nodes.length > 0 ? 'select' : network.pointsPerMetre ? 'unit' : 'scale';
     makeObservable(this, {
       tool: observable,
       panel: observable,
       selected: observableRef,
+      pickedRoomId: observable,
       guide: observableRef,
       preview: observableRef,
       past: observableRef,
       future: observableRef,
       analysis: computed,
+      places: computed,
+      crowded: computed,
+      labels: computed,
+      serve: actionBound,
       change: actionBound,
       undo: actionBound,
       redo: actionBound,
@@ -67,6 +100,42 @@ export class Designer extends Draft<DuctNetwork> implements Tool {
 
   get analysis(): Analysis {
     return analyse(this.network);
+  }
+
+  /** Each node's place as it is laid out. */
+  get places(): Map<number, Point> {
+    return new Map(this.network.nodes.map((node) => [node.id, this.viewport.laidOut(node)]));
+  }
+
+  /** Seen from too far for marks and labels. */
+  get crowded(): boolean {
+    const { places, network } = this;
+    const short = network.sections.filter(({ fromId, toId }) => {
+      const [from, to] = [places.get(fromId), places.get(toId)];
+      return from && to && distance(from, to) < MARKS_PX;
+    });
+    return short.length > Math.max(2, network.sections.length / 2);
+  }
+
+  get labels(): DuctLabel[] {
+    const { network, analysis, places, viewport, language } = this;
+    return this.crowded
+      ? []
+      : placeLabels(network, analysis, { places, frame: viewport.frame, language });
+  }
+
+  /** The room of the next supply grille: the one picked for it, else the first that has none. */
+  get room(): ServedRoom | null {
+    const { pickedRoomId, content } = this;
+    const isNext = ({ id }: ServedRoom): boolean =>
+      pickedRoomId === null
+        ? !content.nodes.some(({ kind, room }) => kind === 'supply' && room?.id === id)
+        : id === pickedRoomId;
+    return this.rooms.find(isNext) ?? null;
+  }
+
+  serve(roomId: string): void {
+    this.pickedRoomId = roomId;
   }
 
   change(network: DuctNetwork): void {
@@ -138,12 +207,14 @@ export class Designer extends Draft<DuctNetwork> implements Tool {
   }
 
   /** Places a node, joined to the selected one. A grille leaves the selection where it is, for the next grille. */
-  add(kind: NodeKind, point: Point, from = this.anchor() ?? this.node(0)): number {
-    const [network, id] = place(this.content, kind, point);
-    this.change(from && kind !== 'unit' ? link(network, from.id, id) : network);
+  add(kind: NodeKind, point: Point, from = this.anchor() ?? this.node(0)): void {
+    const start = kind === 'unit' ? undefined : from;
+    const [placed, id] = place(this.content, kind, this.inLine(start ? [start] : [], point));
+    const network = kind === 'supply' ? withNode(placed, id, { room: this.room }) : placed;
+    this.change(start ? link(network, start.id, id) : network);
+    if (kind === 'supply') this.pickedRoomId = null;
     if (kind === 'unit' || kind === 'junction') this.selected = { type: 'node', id };
     if (kind === 'unit') this.tool = 'supply';
-    return id;
   }
 
   tap(point: Point): void {
@@ -162,7 +233,10 @@ export class Designer extends Draft<DuctNetwork> implements Tool {
     } else if (node) {
       this.open(tool === 'select' || isGrille(node) ? 'node' : null, { type: 'node', id: node.id });
     } else if (tool === 'select' || tool === 'link') {
-      this.open(section ? 'section' : null, section ? { type: 'section', id: section.id } : null);
+      const target: Target | undefined = section
+        ? { type: 'section', id: section.id }
+        : this.labels.find((label) => holds(label, this.viewport.laidOut(point)));
+      this.open(target?.type ?? null, target ?? null);
     } else if (tool === 'junction' && section) {
       const [network, id] = split(content, section, point);
       this.change(network);
@@ -174,14 +248,12 @@ export class Designer extends Draft<DuctNetwork> implements Tool {
     const node = this.tool === 'scale' ? undefined : this.nodeNear(start);
     if (!node) return null;
     const linking = this.tool === 'link';
+    const neighbours = neighboursOf(this.content, node.id);
     return {
       move: action((point: Point) => {
+        const to = { x: node.x + point.x - start.x, y: node.y + point.y - start.y };
         if (linking) this.guide = [node, point];
-        else
-          this.preview = withNode(this.content, node.id, {
-            x: node.x + point.x - start.x,
-            y: node.y + point.y - start.y,
-          });
+        else this.preview = withNode(this.content, node.id, this.inLine(neighbours, to));
       }),
       end: action((point: Point | null) => {
         const moved = this.preview;
@@ -202,6 +274,10 @@ export class Designer extends Draft<DuctNetwork> implements Tool {
   private anchor(): DuctNode | undefined {
     const node = this.selected?.type === 'node' ? this.node(this.selected.id) : undefined;
     return node && isGrille(node) && this.tool !== 'link' ? undefined : node;
+  }
+
+  private inLine(others: readonly Point[], point: Point): Point {
+    return inLineWith(others, point, REACH_PX.inLine / this.viewport.zoom);
   }
 
   private nodeNear(point: Point): DuctNode | undefined {

@@ -2,7 +2,8 @@ import { router } from 'expo-router';
 import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
-import { autoSize } from '@/domain/ducts/autoSize';
+import { autoSize, raiseAndSize } from '@/domain/ducts/autoSize';
+import { measured } from '@/domain/sizingText';
 import { plural, type Message } from '@/i18n/message';
 import { validateNetwork } from '@/services/ducts/networks';
 import { Badge } from '@/ui/Badge';
@@ -23,7 +24,19 @@ const PAST_LIMIT = 1.2;
 
 const text = {
   size: { en: 'Size for me', fr: 'Dimensionner' },
-  sized: { en: 'Sections sized', fr: 'Tronçons dimensionnés' },
+  sized: { en: 'No size needs to change', fr: 'Aucune dimension à changer' },
+  tooWeak: {
+    en: 'No standard sizes fit the available pressure',
+    fr: 'La pression disponible ne suffit pas',
+  },
+  raiseBody: {
+    en: 'This unit can give more. Its pressure will have to be set at commissioning, as its manual says.',
+    fr: 'Cette unité peut en donner plus. Sa pression sera à régler à la mise en service, selon sa notice.',
+  },
+  raise: (pressure: Message): Message => ({
+    en: `Raise it to ${pressure.en} and size`,
+    fr: `Passer à ${pressure.fr} et dimensionner`,
+  }),
   validate: { en: 'Validate network', fr: 'Valider le réseau' },
   errors: (count: number): Message =>
     plural(
@@ -51,14 +64,24 @@ export const DesignerFooter = observer(function DesignerFooter({
   validated,
 }: Props): ReactElement {
   const ctx = useServices();
-  const { toast } = useOverlays();
+  const { ask, toast } = useOverlays();
   const { totalPa, errors, flags } = designer.analysis;
   const { availablePa } = designer.content.unit;
+  // A drawing that is only begun is not yet wrong.
+  const begun = designer.content.sections.length > 0;
 
-  function sizeAll(): void {
+  async function sizeAll(): Promise<void> {
     const before = designer.content;
-    designer.change(autoSize(before));
-    toast({ text: text.sized, undo: designer.content === before ? undefined : designer.undo });
+    try {
+      designer.change(autoSize(before));
+      if (designer.content === before) toast({ text: text.sized });
+    } catch (refusal) {
+      const raised = raiseAndSize(before);
+      if (!raised) throw refusal;
+      const confirm = text.raise(measured(raised.unit.availablePa ?? 0, 'Pa', 1));
+      if (await ask({ title: text.tooWeak, body: text.raiseBody, confirm }))
+        designer.change(raised);
+    }
   }
 
   async function validate(): Promise<void> {
@@ -85,10 +108,12 @@ export const DesignerFooter = observer(function DesignerFooter({
             value={totalPa}
             max={Math.max(totalPa, (availablePa ?? 0) * PAST_LIMIT)}
             marks={availablePa === null ? [] : [availablePa]}
-            tone={availablePa === null ? 'neutral' : totalPa > availablePa ? 'bad' : 'good'}
+            tone={
+              availablePa === null || !begun ? 'neutral' : totalPa > availablePa ? 'bad' : 'good'
+            }
           />
         </Pressable>
-        {errors.length + flags.length > 0 ? (
+        {begun && errors.length + flags.length > 0 ? (
           <Pressable
             role="button"
             style={styles.problems}

@@ -18,6 +18,7 @@ import {
   saveNetwork,
   type NetworkFile,
 } from '@/services/ducts/networks';
+import { useLanguage } from '@/ui/language';
 import { Loaded } from '@/ui/Loaded';
 import { goBack } from '@/ui/navigation';
 import { useOverlays } from '@/ui/overlays';
@@ -61,7 +62,7 @@ const Panel = observer(function Panel({
     case 'section':
       return <SectionSheet key={id} designer={designer} id={id} />;
     case 'node':
-      return <NodeSheet key={id} designer={designer} id={id} rooms={file.rooms} />;
+      return <NodeSheet key={id} designer={designer} id={id} />;
     case 'unit':
       return <UnitSheet designer={designer} units={file.units} />;
     case 'problems':
@@ -83,9 +84,10 @@ const Workspace = observer(function Workspace({ file }: { file: NetworkFile }): 
   const wide = useIsWide();
   const { confirmDelete } = useOverlays();
   const [listing, setListing] = useState(false);
-  const { id, rooms } = file;
+  const language = useLanguage();
+  const { id } = file;
   const designer = useDraft(
-    () => new Designer(file.network, (network) => saveNetwork(ctx, id, network)),
+    () => new Designer(file, language, (network) => saveNetwork(ctx, id, network)),
   );
   const { content } = designer;
   const validated = useMemo(
@@ -115,7 +117,7 @@ const Workspace = observer(function Workspace({ file }: { file: NetworkFile }): 
     {
       label: text.share,
       icon: Split,
-      onPress: () => designer.change(shareByLoads(designer.content, rooms)),
+      onPress: () => designer.change(shareByLoads(designer.content)),
     },
     { label: common.delete, icon: Trash, danger: true, onPress: remove },
   ]);

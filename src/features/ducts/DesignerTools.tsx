@@ -9,6 +9,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import type { Message } from '@/i18n/message';
 import type { Option } from '@/ui/Choice';
+import { TabStrip } from '@/ui/TabStrip';
 import { Text } from '@/ui/Text';
 import { themed } from '@/ui/theme';
 import { space } from '@/ui/tokens';
@@ -50,7 +51,10 @@ const HINTS: Record<ToolName, Message> = {
   },
 };
 
-const text = { tools: { en: 'Tools', fr: 'Outils' } };
+const text = {
+  tools: { en: 'Tools', fr: 'Outils' },
+  noRoom: { en: 'No room', fr: 'Sans pièce' },
+};
 
 /** The drawing, with what the tool in hand does, and the tools. */
 export const DesignerTools = observer(function DesignerTools({
@@ -62,6 +66,16 @@ export const DesignerTools = observer(function DesignerTools({
   return (
     <View style={styles.pane}>
       <NetworkDrawing designer={designer} />
+      {designer.tool === 'supply' && designer.rooms.length > 0 && (
+        <TabStrip
+          tabs={[
+            ...designer.rooms.map(({ id, name }) => ({ value: id, label: name })),
+            { value: '', label: text.noRoom },
+          ]}
+          value={designer.room?.id ?? ''}
+          onChange={designer.serve}
+        />
+      )}
       <Text variant="small" align="center" style={styles.hint}>
         {HINTS[designer.tool]}
       </Text>

@@ -3,22 +3,16 @@ import type { ReactElement } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 import Svg, { Circle, G, Line, Path } from 'react-native-svg';
 import type { Problem } from '@/domain/ducts/analysis';
-import { describeSize, nodeMark, sectionName } from '@/domain/ducts/names';
-import { isGrille } from '@/domain/ducts/network';
-import { between, distance, type Point } from '@/domain/geometry';
-import { formatNumber } from '@/i18n/format';
+import { nodeMark } from '@/domain/ducts/names';
+import { holds } from '@/domain/geometry';
 import { getMediaUri } from '@/services/media/mediaFiles';
 import { TouchSurface } from '@/ui/canvas/TouchSurface';
-import { useLanguage } from '@/ui/language';
 import { useQueryOnce } from '@/ui/useQuery';
 import type { Designer } from './Designer';
-import { Duct, Halo, paper, Stop, Tag, type Look } from './marks';
+import { Duct, Halo, paper, Stop, Tag } from './marks';
 import { text } from './text';
 
-/** The lengths on screen from which sections leave room for the nodes' marks, their own name, and their figures. */
-const ROOM_PX = { marks: 36, name: 56, figures: 96 };
 const LEAST_CELL_PX = 16;
-const MAX_ROOM_NAME = 14;
 
 interface Props {
   designer: Designer;
@@ -52,101 +46,66 @@ const Grid = observer(function Grid({ designer }: Props): ReactElement {
 });
 
 const Network = observer(function Network({ designer }: Props): ReactElement {
-  const language = useLanguage();
-  const { network, analysis, selected, guide, viewport } = designer;
-  const zoom = viewport.drawnZoom;
-  const at = ({ x, y }: Point): Point => ({ x: x * zoom, y: y * zoom });
-  const places = new Map(network.nodes.map((node) => [node.id, at(node)]));
+  const { network, analysis, selected, guide, viewport, places, crowded, labels } = designer;
   const keys = (problems: Problem[]): Set<string> =>
     new Set(problems.map(({ target }) => `${target?.type}${target?.id}`));
   const [errors, flags] = [keys(analysis.errors), keys(analysis.flags)];
   const over = analysis.errors.some(({ kind }) => kind === 'overPressure');
-  const lengths = network.sections.map(({ fromId, toId }) => {
-    const [from, to] = [places.get(fromId), places.get(toId)];
-    return from && to ? distance(from, to) : 0;
-  });
-  const crowded =
-    lengths.filter((length) => length < ROOM_PX.marks).length > Math.max(2, lengths.length / 2);
   const chosen = network.sections.find(
     ({ id }) => selected?.type === 'section' && id === selected.id,
   );
   const [haloFrom, haloTo = haloFrom] = (
     chosen ? [chosen.fromId, chosen.toId] : selected?.type === 'node' ? [selected.id] : []
   ).map((id) => places.get(id));
-  const ducts: ReactElement[] = [];
-  const tags: ReactElement[] = [];
+  const [start, end] = guide.map(viewport.laidOut);
+  const { frame } = viewport;
 
-  for (const { id, fromId, toId, size } of network.sections) {
-    const [from, to] = [places.get(fromId), places.get(toId)];
-    if (!from || !to) continue;
-    const { flow, critical, branch } = analysis.sections.get(id) ?? {};
-    const key = `section${id}`;
-    const look: Look =
-      errors.has(key) || (critical && over) ? 'error' : critical ? 'critical' : 'plain';
-
-    ducts.push(
-      <Duct
-        key={id}
-        x1={from.x}
-        y1={from.y}
-        x2={to.x}
-        y2={to.y}
-        look={look}
-        dashed={branch?.side === 'return'}
-        thin={crowded}
-      />,
-    );
-
-    const length = distance(from, to);
-    if (length < ROOM_PX.name || !viewport.isNear(between(from, to))) continue;
-    const name = `${errors.has(key) || flags.has(key) ? '! ' : ''}${sectionName(id)}`;
-    const figures = flow
-      ? `\n${formatNumber(flow.velocityMs, language, 1, 'm/s')}\n${formatNumber(flow.dropPa, language, 1, 'Pa')}`
-      : '';
-    const words = length < ROOM_PX.figures ? name : `${name} ${describeSize(size)}${figures}`;
-    tags.push(
-      <Tag
-        key={id}
-        {...between(from, to)}
-        words={words}
-        look={errors.has(key) ? 'error' : flags.has(key) ? 'flagged' : 'plain'}
-      />,
-    );
-  }
-
-  const [start, end] = guide.map(at);
   return (
     <>
       {haloFrom && haloTo && <Halo from={haloFrom} to={haloTo} />}
-      {ducts}
-      {tags}
-      {network.nodes.map((node) => {
-        const { x, y } = at(node);
-        const small = crowded || !viewport.isNear({ x, y });
-        const airflow = isGrille(node) && analysis.airflows.get(node.id);
-        const words = [
-          node.room?.name.slice(0, MAX_ROOM_NAME),
-          airflow && formatNumber(airflow, language, 0, 'm³/h'),
-        ].filter(Boolean);
-        return [
-          !small && words.length > 0 && (
-            <Tag
-              key={`tag${node.id}`}
-              x={x}
-              y={y + 18 + 8 * words.length}
-              words={words.join('\n')}
+      {network.sections.map(({ id, fromId, toId }) => {
+        const [from, to] = [places.get(fromId), places.get(toId)];
+        const { critical, branch } = analysis.sections.get(id) ?? {};
+        const faulty = errors.has(`section${id}`) || (critical && over);
+        return (
+          from &&
+          to && (
+            <Duct
+              key={id}
+              x1={from.x}
+              y1={from.y}
+              x2={to.x}
+              y2={to.y}
+              look={faulty ? 'error' : critical ? 'critical' : 'plain'}
+              dashed={branch?.side === 'return'}
+              thin={crowded}
             />
-          ),
+          )
+        );
+      })}
+      {labels.map((label) => {
+        const key = label.type + label.id;
+        return (
+          <Tag
+            key={key}
+            {...label}
+            look={errors.has(key) ? 'error' : flags.has(key) ? 'flagged' : 'plain'}
+          />
+        );
+      })}
+      {network.nodes.map((node) => {
+        const at = places.get(node.id) ?? node;
+        return (
           <Stop
             key={node.id}
-            x={x}
-            y={y}
+            x={at.x}
+            y={at.y}
             kind={node.kind}
             mark={nodeMark(node)}
             faulty={errors.has(`node${node.id}`)}
-            small={small}
-          />,
-        ];
+            small={crowded || !holds(frame, at, 1)}
+          />
+        );
       })}
       {start && <Circle cx={start.x} cy={start.y} r={6} fill={paper.info} />}
       {start && end && (

@@ -6,7 +6,6 @@ import { isGrille } from '@/domain/ducts/network';
 import { airflowField } from '@/domain/ducts/schemas';
 import { formatForField } from '@/i18n/format';
 import { dotted } from '@/i18n/message';
-import type { NetworkFile } from '@/services/ducts/networks';
 import { ChoiceField, SelectField } from '@/ui/form/choiceFields';
 import { Form } from '@/ui/form/Form';
 import { NumberField } from '@/ui/form/TextField';
@@ -38,11 +37,11 @@ const text = {
 interface Props {
   designer: Designer;
   id: number;
-  rooms: NetworkFile['rooms'];
 }
 
-export function NodeSheet({ designer, id, rooms }: Props): ReactElement | null {
+export function NodeSheet({ designer, id }: Props): ReactElement | null {
   const language = useLanguage();
+  const { rooms } = designer;
   const node = designer.node(id);
   if (!node) return null;
   const roomOptions = [

@@ -8,12 +8,10 @@ import { toneGlyphs } from '@/ui/Icon';
 import { Inline } from '@/ui/layout';
 import { SubmitButton } from '@/ui/form/SubmitButton';
 import { Notice } from '@/ui/Notice';
-import { useOverlays } from '@/ui/overlays';
 import { Plate } from '@/ui/Plate';
 import { Row } from '@/ui/Row';
 import { Sheet } from '@/ui/Sheet';
 import type { Designer } from './Designer';
-import { text as shared } from './text';
 
 const text = {
   title: { en: 'To check', fr: 'À vérifier' },
@@ -65,16 +63,10 @@ export const TargetFooter = observer(function TargetFooter({
   designer: Designer;
   target: Target;
 }): ReactElement {
-  const { toast } = useOverlays();
   const { errors, flags } = designer.analysis;
   const problem = [...errors, ...flags].find(
     (each) => each.target?.type === target.type && each.target.id === target.id,
   );
-
-  function remove(): void {
-    designer.removeSelected();
-    toast({ text: shared.removed, undo: designer.undo });
-  }
 
   return (
     <>
@@ -85,7 +77,7 @@ export const TargetFooter = observer(function TargetFooter({
         />
       )}
       <Inline>
-        <Button fill label={common.delete} variant="danger" onPress={remove} />
+        <Button fill label={common.delete} variant="danger" onPress={designer.removeSelected} />
         <SubmitButton fill label={common.done} />
       </Inline>
     </>

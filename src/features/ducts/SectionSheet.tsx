@@ -3,20 +3,21 @@ import Minus from 'lucide-react-native/icons/minus';
 import { observer } from 'mobx-react-lite';
 import { useState, type ReactElement } from 'react';
 import { damperPa } from '@/domain/ducts/analysis';
-import { withSection } from '@/domain/ducts/editing';
+import { withMaterial, withSection } from '@/domain/ducts/editing';
 import { nodeName, sectionName } from '@/domain/ducts/names';
 import { drawnLengthM, type DuctSection } from '@/domain/ducts/network';
 import { sectionSchema } from '@/domain/ducts/schemas';
-import { FITTINGS, MATERIALS, type Fitting } from '@/domain/ducts/tables';
+import { FITTINGS, MATERIALS, ROUND_SIZES_MM, type Fitting } from '@/domain/ducts/tables';
 import { keysOf } from '@/domain/keys';
 import { measured, named } from '@/domain/sizingText';
 import { formatForField } from '@/i18n/format';
 import { dotted, inEachLanguage } from '@/i18n/message';
+import { Button } from '@/ui/Button';
 import { CheckField, ChoiceField, SelectField } from '@/ui/form/choiceFields';
 import { Form } from '@/ui/form/Form';
 import { NumberField } from '@/ui/form/TextField';
 import { useLanguage } from '@/ui/language';
-import { Inline } from '@/ui/layout';
+import { Column, Inline } from '@/ui/layout';
 import { Plate } from '@/ui/Plate';
 import { Row } from '@/ui/Row';
 import { Select } from '@/ui/Select';
@@ -24,17 +25,19 @@ import { Sheet } from '@/ui/Sheet';
 import { Text } from '@/ui/Text';
 import type { Designer } from './Designer';
 import { TargetFooter } from './Problems';
-import { describeFlow, text as shared } from './text';
+import { describeFlow, describePressure, text as shared } from './text';
 
 const text = {
   shape: { en: 'Shape', fr: 'Forme' },
   round: { en: 'Round', fr: 'Circulaire' },
   rect: { en: 'Rectangular', fr: 'Rectangulaire' },
   diameter: { en: 'Diameter', fr: 'Diamètre' },
+  usual: { en: 'Standard diameters', fr: 'Diamètres courants' },
   width: { en: 'Width', fr: 'Largeur' },
   height: { en: 'Height', fr: 'Hauteur' },
   locked: { en: 'Lock this size', fr: 'Verrouiller cette dimension' },
   material: { en: 'Material', fr: 'Matériau' },
+  forAll: { en: 'Use it for the whole network', fr: 'L’appliquer à tout le réseau' },
   roughness: { en: 'Roughness', fr: 'Rugosité' },
   addFitting: { en: 'Add a fitting', fr: 'Ajouter un accessoire' },
   removeFitting: { en: 'Remove one', fr: 'En retirer un' },
@@ -44,6 +47,11 @@ const text = {
     fr: 'Un champ laissé vide suit le tracé, les bouches ou le matériau.',
   },
 };
+
+interface Props {
+  designer: Designer;
+  id: number;
+}
 
 function SizeFields(): ReactElement {
   return useField<string>('shape')[0].value === 'round' ? (
@@ -55,6 +63,39 @@ function SizeFields(): ReactElement {
     </>
   );
 }
+
+/** The standard diameters around the one that the section had. */
+function UsualDiameters({ around }: { around: number }): ReactElement | null {
+  if (useField<string>('shape')[0].value !== 'round') return null;
+  const first = Math.max(0, ROUND_SIZES_MM.findLastIndex((size) => size <= around) - 2);
+  return (
+    <ChoiceField
+      name="diameterMm"
+      label={text.usual}
+      hideLabel
+      options={ROUND_SIZES_MM.slice(first, first + 5).map((size) => ({
+        value: String(size),
+        label: `Ø${size}`,
+      }))}
+    />
+  );
+}
+
+const MaterialForAll = observer(function MaterialForAll({
+  designer,
+  id,
+}: Props): ReactElement | null {
+  const { sections } = designer.content;
+  const section = sections.find((each) => each.id === id);
+  if (!section || sections.every(({ material }) => material === section.material)) return null;
+  return (
+    <Button
+      variant="quiet"
+      label={text.forAll}
+      onPress={() => designer.change(withMaterial(designer.content, section))}
+    />
+  );
+});
 
 function Fittings(): ReactElement {
   const [{ value: counts }, , { setValue }] = useField<DuctSection['fittings']>('fittings');
@@ -95,35 +136,31 @@ function Fittings(): ReactElement {
   );
 }
 
-const Results = observer(function Results({
-  designer,
-  id,
-}: {
-  designer: Designer;
-  id: number;
-}): ReactElement | null {
+const Results = observer(function Results({ designer, id }: Props): ReactElement | null {
   const result = designer.analysis.sections.get(id);
   if (!result) return null;
   const damper = damperPa(designer.analysis, result);
   return (
-    <Text variant="strong" testID="section-flow">
-      {dotted(
-        describeFlow(result),
-        damper !== null &&
-          damper >= 0.05 &&
-          named(shared.damper.en, shared.damper.fr, measured(damper, 'Pa', 1)),
-      )}
-    </Text>
+    <Column gap="none">
+      <Text variant="strong" testID="section-flow">
+        {dotted(
+          describeFlow(result),
+          damper !== null &&
+            damper >= 0.05 &&
+            named(shared.damper.en, shared.damper.fr, measured(damper, 'Pa', 1)),
+        )}
+      </Text>
+      <Text variant="small" colour="muted">
+        {dotted(
+          shared.critical,
+          describePressure(designer.analysis.totalPa, designer.content.unit.availablePa),
+        )}
+      </Text>
+    </Column>
   );
 });
 
-export function SectionSheet({
-  designer,
-  id,
-}: {
-  designer: Designer;
-  id: number;
-}): ReactElement | null {
+export function SectionSheet({ designer, id }: Props): ReactElement | null {
   const language = useLanguage();
   const [{ content, analysis }] = useState(() => ({
     content: designer.content,
@@ -177,6 +214,7 @@ export function SectionSheet({
           />
           <SizeFields />
         </Inline>
+        <UsualDiameters around={(size.shape === 'round' ? size.diameterMm : size.widthMm) ?? 0} />
         <ChoiceField
           name="shape"
           label={text.shape}
@@ -189,6 +227,7 @@ export function SectionSheet({
           label={text.material}
           options={keysOf(MATERIALS).map((value) => ({ value, label: MATERIALS[value].name }))}
         />
+        <MaterialForAll designer={designer} id={id} />
         <Fittings />
         <Inline>
           <NumberField fill name="zeta" label={text.zeta} />

@@ -1,6 +1,7 @@
 // The parts of the drawing, in screen pixels. Each takes plain values, so only one that changed redraws.
 import { memo, type ReactElement } from 'react';
 import { Circle, G, Line, Rect, Text } from 'react-native-svg';
+import { LABEL_LINE_PX, type DuctLabel } from '@/domain/ducts/labels';
 import type { NodeKind } from '@/domain/ducts/network';
 import type { Point } from '@/domain/geometry';
 import { palettes, typeScale } from '@/ui/tokens';
@@ -12,8 +13,6 @@ const LABEL = {
   fontSize: 13,
   textAnchor: 'middle',
 } as const;
-const CHARACTER_PX = 6.2;
-const LINE_PX = 15;
 
 export type Look = 'plain' | 'critical' | 'flagged' | 'error';
 const INKS: Record<Look, string> = {
@@ -64,12 +63,13 @@ export function Halo({ from, to }: { from: Point; to: Point }): ReactElement {
 export const Tag = memo(function Tag({
   x,
   y,
+  width,
+  height,
   words,
-  look = 'plain',
-}: Point & { words: string; look?: Look }): ReactElement {
-  const lines = words.split('\n');
-  const width = 8 + CHARACTER_PX * Math.max(...lines.map(({ length }) => length));
-  const height = 4 + LINE_PX * lines.length;
+  toX,
+  toY,
+  look,
+}: DuctLabel & { look: Look }): ReactElement {
   const wash = {
     plain: paper.plate,
     critical: paper.plate,
@@ -77,16 +77,17 @@ export const Tag = memo(function Tag({
     error: paper.badWash,
   }[look];
   return (
-    <G transform={`translate(${x} ${y - height / 2})`}>
+    <G transform={`translate(${x + width / 2} ${y})`}>
+      <Line x1={0} y1={height / 2} x2={toX - x - width / 2} y2={toY - y} stroke={paper.outline} />
       <Rect
         x={-width / 2}
         width={width}
         height={height}
         fill={wash}
-        stroke={look === 'plain' ? paper.rule : INKS[look]}
+        stroke={look === 'plain' ? paper.outline : INKS[look]}
       />
-      {lines.map((line, rank) => (
-        <Text key={rank} {...LABEL} y={LINE_PX * (rank + 1) - 1} fill={paper.ink}>
+      {words.split('\n').map((line, rank) => (
+        <Text key={rank} {...LABEL} y={LABEL_LINE_PX * (rank + 1) - 1} fill={paper.ink}>
           {line}
         </Text>
       ))}

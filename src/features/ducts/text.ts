@@ -16,7 +16,6 @@ export const text = {
   addToQuote: { en: 'Add to quote', fr: 'Ajouter au devis' },
   plan: { en: 'Plan', fr: 'Fond de plan' },
   scale: { en: 'Set the scale', fr: 'Régler l’échelle' },
-  removed: { en: 'Removed from the network', fr: 'Retiré du réseau' },
 };
 
 export function describePressure(totalPa: number, availablePa: number | null): Message {

@@ -74,7 +74,7 @@ const Pad = observer(function Pad({ projectId, over, sketch }: Props): ReactElem
       ),
   );
   const [viewport] = useState(
-    () => new Viewport(() => ({ x: 0, y: 0, width, height }), { side: space.s, bottom: space.s }),
+    () => new Viewport(() => ({ x: 0, y: 0, width, height, side: space.s })),
   );
   const [pen, setPen] = useState<keyof typeof pens>(over ? 'red' : 'black');
   const [nib, setNib] = useState<keyof typeof WIDTHS>('medium');

@@ -1,10 +1,12 @@
+import { grilleAirflows } from '@/domain/ducts/airflows';
 import { analyse } from '@/domain/ducts/analysis';
+import { withRooms } from '@/domain/ducts/editing';
 import { describeProblem } from '@/domain/ducts/names';
 import {
   EMPTY_NETWORK,
   type DuctNetwork,
-  type DuctNode,
   type DuctUnit,
+  type ServedRoom,
 } from '@/domain/ducts/network';
 import { modelIdsOf } from '@/domain/equipmentSet';
 import { Refusal } from '@/domain/refusal';
@@ -25,17 +27,37 @@ export interface StoredNetwork {
   id: string;
   projectId: string;
   network: DuctNetwork;
+  /** The project's. */
+  rooms: ServedRoom[];
   validated: boolean;
 }
 
 export interface NetworkFile extends StoredNetwork {
   /** The project's ducted units. */
   units: DuctUnit[];
-  rooms: NonNullable<DuctNode['room']>[];
 }
 
-function toStored({ id, projectId, content, validatedAt }: Tables['ductNetworks']): StoredNetwork {
-  return { id, projectId, network: fromJson(content), validated: validatedAt !== null };
+async function listServedRooms(ctx: Context, projectId: string): Promise<ServedRoom[]> {
+  const { rooms, need } = await getStudy(ctx, projectId);
+  return rooms.map(({ id, name, lossW, coolingW }) => ({
+    id,
+    name,
+    loadW: Math.max(need === 'cooling' ? 0 : lossW, need === 'heating' ? 0 : coolingW),
+  }));
+}
+
+/** With the rooms as they now stand. If that moves an airflow, it is no longer what was validated. */
+function toStored(
+  { id, projectId, content, validatedAt }: Tables['ductNetworks'],
+  rooms: ServedRoom[],
+): StoredNetwork {
+  const saved = fromJson(content);
+  const network = withRooms(saved, rooms);
+  const airflows = grilleAirflows(network);
+  const same = [...grilleAirflows(saved)].every(
+    ([grille, airflow]) => airflows.get(grille) === airflow,
+  );
+  return { id, projectId, network, rooms, validated: validatedAt !== null && same };
 }
 
 async function listDuctedUnits(ctx: Context, projectId: string): Promise<DuctUnit[]> {
@@ -58,29 +80,20 @@ export async function listNetworks(ctx: Context, projectId: string): Promise<Sto
     .where('projectId', '=', projectId)
     .orderBy('createdAt')
     .execute();
-  return rows.map(toStored);
+  const rooms = await listServedRooms(ctx, projectId);
+  return rows.map((row) => toStored(row, rooms));
 }
 
 export async function getNetwork(ctx: Context, id: string): Promise<StoredNetwork> {
-  return toStored(
-    found(
-      await ctx.db.selectFrom('ductNetworks').selectAll().where('id', '=', id).executeTakeFirst(),
-    ),
+  const row = found(
+    await ctx.db.selectFrom('ductNetworks').selectAll().where('id', '=', id).executeTakeFirst(),
   );
+  return toStored(row, await listServedRooms(ctx, row.projectId));
 }
 
 export async function getNetworkFile(ctx: Context, id: string): Promise<NetworkFile> {
   const stored = await getNetwork(ctx, id);
-  const { rooms, need } = await getStudy(ctx, stored.projectId);
-  return {
-    ...stored,
-    units: await listDuctedUnits(ctx, stored.projectId),
-    rooms: rooms.map(({ id: roomId, name, lossW, coolingW }) => ({
-      id: roomId,
-      name,
-      loadW: Math.max(need === 'cooling' ? 0 : lossW, need === 'heating' ? 0 : coolingW),
-    })),
-  };
+  return { ...stored, units: await listDuctedUnits(ctx, stored.projectId) };
 }
 
 /** It starts with the figures of the project's next ducted unit. */
@@ -124,7 +137,7 @@ export function validateNetwork(ctx: Context, id: string): Promise<void> {
     if (error) throw new Refusal(describeProblem(network, error));
     await tx.db
       .updateTable('ductNetworks')
-      .set({ validatedAt: now(tx) })
+      .set({ content: toJson(network), validatedAt: now(tx) })
       .where('id', '=', id)
       .execute();
     await recordEvent(tx, projectId, text.validated);

@@ -3,6 +3,9 @@ import type { Box, Point } from '@/domain/geometry';
 
 const ZOOM_RANGE = { out: 4, in: 16 };
 
+/** What fitting shows, and the pixels to leave free around it. */
+type Content = Box & { side?: number; bottom?: number };
+
 /** A point of the drawing shows at point × zoom + offset. */
 export class Viewport {
   width = 0;
@@ -13,20 +16,17 @@ export class Viewport {
   offset: Point = { x: 0, y: 0 };
   private drawnOffset = this.offset;
   private fitted = 1;
-  private readonly content: () => Box;
-  private readonly margin: { side: number; bottom: number };
+  private readonly content: () => Content;
 
-  constructor(content: () => Box, margin = { side: 0, bottom: 0 }) {
+  constructor(content: () => Content) {
     this.content = content;
-    this.margin = margin;
-    makeAutoObservable<Viewport, 'drawnOffset' | 'fitted' | 'content' | 'margin'>(
+    makeAutoObservable<Viewport, 'drawnOffset' | 'fitted' | 'content'>(
       this,
       {
         offset: observableRef,
         drawnOffset: observableRef,
         fitted: false,
         content: false,
-        margin: false,
       },
       { autoBind: true },
     );
@@ -34,6 +34,10 @@ export class Viewport {
 
   toDrawing({ x, y }: Point): Point {
     return { x: (x - this.offset.x) / this.zoom, y: (y - this.offset.y) / this.zoom };
+  }
+
+  laidOut({ x, y }: Point): Point {
+    return { x: x * this.drawnZoom, y: y * this.drawnZoom };
   }
 
   /** Only a new width fits the content again: a keyboard or a notice must not move the drawing. */
@@ -47,7 +51,7 @@ export class Viewport {
 
   fit(): void {
     const box = this.content();
-    const { side, bottom } = this.margin;
+    const { side = 0, bottom = side } = box;
     this.zoom = this.fitted = Math.min(
       Math.max(1, this.width - 2 * side) / box.width,
       Math.max(1, this.height - side - bottom) / box.height,
@@ -78,13 +82,10 @@ export class Viewport {
     this.drawnOffset = this.offset;
   }
 
-  /** Whether a laid-out point is within one screen of the view, which is as far as one pan goes. */
-  isNear({ x, y }: Point): boolean {
+  /** What is in sight, in laid-out pixels. It lags during a pan. */
+  get frame(): Box {
     const { drawnOffset, width, height } = this;
-    return (
-      Math.abs(x + drawnOffset.x - width / 2) < 1.5 * width &&
-      Math.abs(y + drawnOffset.y - height / 2) < 1.5 * height
-    );
+    return { x: -drawnOffset.x, y: -drawnOffset.y, width, height };
   }
 
   zoomBy(factor: number): void {
