@@ -113,7 +113,7 @@ export function balanceInvoice(
   deposits: readonly DocumentReference[],
   issue: DocumentReference,
 ): FrozenInvoice {
-  const whole = wholeInvoice({ ...quote, completionDate: issue.issueDate }, issue);
+  const whole = wholeInvoice(quote, issue);
   if (deposits.length === 0) return whole;
   const deducted = linePerRate(
     remainingTotals(quote.totals, left),

@@ -10,5 +10,6 @@ export const common = {
   moreActions: { en: 'More actions', fr: 'Autres actions' },
   retry: { en: 'Try again', fr: 'Réessayer' },
   save: { en: 'Save', fr: 'Enregistrer' },
+  showMore: { en: 'Show more', fr: 'Afficher la suite' },
   undo: { en: 'Undo', fr: 'Rétablir' },
 };

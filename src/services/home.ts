@@ -12,7 +12,7 @@ import { listProjects, type ProjectSummary } from './projects/projectList';
 import { listChecksDue } from './units/units';
 
 const RECENT_PROJECTS = 6;
-const CHECKS_SHOWN = 8;
+export const CHECKS_SHOWN = 3;
 
 export interface Home {
   company: Company;
@@ -22,6 +22,7 @@ export interface Home {
   projects: ProjectSummary[];
   toChase: DocumentSummary[];
   notBackedUp: number;
+  /** With one more than Home shows, if there are more. */
   checksDue: InstalledUnit[];
 }
 
@@ -35,6 +36,6 @@ export async function getHome(ctx: Context): Promise<Home> {
     projects: await listProjects(ctx, { limit: RECENT_PROJECTS }),
     notBackedUp: await countNotBackedUp(ctx),
     toChase: await listToChase(ctx),
-    checksDue: await listChecksDue(ctx, CHECKS_SHOWN),
+    checksDue: await listChecksDue(ctx, CHECKS_SHOWN + 1),
   };
 }

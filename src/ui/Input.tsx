@@ -1,4 +1,4 @@
-import { useState, type ReactElement, type Ref } from 'react';
+import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { TextInput, View, type TextInputInstance, type TextInputProps } from 'react-native';
 import type { Label } from '@/i18n/message';
 import { Icon, type Glyph } from './Icon';
@@ -13,6 +13,8 @@ export interface InputProps
   placeholder?: Label;
   unit?: string;
   icon?: Glyph;
+  /** A button inside the box, at its end. */
+  end?: ReactNode;
   onBlur?: () => void;
   ref?: Ref<TextInputInstance>;
 }
@@ -25,6 +27,7 @@ export function Input({
   error,
   unit,
   icon,
+  end,
   fill,
   onBlur,
   ...input
@@ -35,7 +38,14 @@ export function Input({
   const [focused, setFocused] = useState(false);
   return (
     <Labelled label={label} hideLabel={hideLabel} hint={hint} error={error} fill={fill}>
-      <View style={[styles.box, focused && styles.focused, error ? styles.invalid : null]}>
+      <View
+        style={[
+          styles.box,
+          focused && styles.focused,
+          error ? styles.invalid : null,
+          end ? styles.ended : null,
+        ]}
+      >
         {icon && <Icon glyph={icon} colour="muted" size={20} />}
         <TextInput
           aria-label={t(label)}
@@ -54,6 +64,7 @@ export function Input({
             {unit}
           </Text>
         ) : null}
+        {end}
       </View>
     </Labelled>
   );
@@ -76,6 +87,7 @@ const useStyles = themed((colours) => ({
     outlineWidth: 1,
     outlineColor: colours.accent,
   },
+  ended: { gap: 0, paddingRight: 0 },
   invalid: { borderColor: colours.bad },
   input: {
     flex: 1,

@@ -82,7 +82,10 @@ export default function PdfPages({ base64, zoom, ground }: Props): ReactElement 
       tabIndex={0}
       style={{ position: 'absolute', inset: 0, overflow: 'auto', padding: 8, background: ground }}
     >
-      {failure}
+      {failure ||
+        (pages.length === 0 && (
+          <progress aria-label="PDF" style={{ display: 'block', margin: '40vh auto 0' }} />
+        ))}
       {pages.map((page) => (
         <Page key={page.pageNumber} page={page} zoom={zoom} />
       ))}

@@ -1,5 +1,7 @@
 import { readFile } from 'node:fs/promises';
+import { id } from '../support/tour';
 import { button, expect, field, marked, option, shown, tab, test } from './app';
+import { restoreAtFirstLaunch } from './steps/backup';
 import {
   addFreeLine,
   agree,
@@ -173,4 +175,59 @@ test('accepting the work installs the project and offers the balance, and a rese
   await expect(shown(page, /^Lifted$/)).toBeVisible();
   await page.goto('/');
   await expect(button(page, /^Hélène Exemple.*Installed/)).toBeVisible();
+});
+
+test('a sheet goes to the unit that is picked, and is found again among the documents @both', async ({
+  page,
+}) => {
+  await restoreAtFirstLaunch(page, 'tests/formats/1/backup.tar');
+  await page.goto(`/projects/${id('projects')}?tab=documents`);
+  await button(page, /^New intervention sheet/).click();
+  await button(page, /^Groupe de l’atelier/).click();
+  await expect(field(page, 'Fluid')).toHaveValue('R410A');
+  await page.locator('input[type=date]').evaluate((input) => {
+    Object.getOwnPropertyDescriptor(HTMLInputElement.prototype, 'value').set.call(
+      input,
+      '2027-01-05',
+    );
+    input.dispatchEvent(new Event('input', { bubbles: true }));
+  });
+  await box(page, 'nameplate').click();
+  await option(page, 'No leak').click();
+  await button(page, 'Sign').click();
+  await button(page, 'Next').click();
+  await expect(marked(page, 'form-facts')).toContainText(
+    /05\/01\/2027.*Groupe de l’atelierPeriodic leak check/,
+  );
+  await drawSignature(page);
+  await button(page, 'Confirm').click();
+  await expect(shown(page, 'It can no longer be edited')).toBeVisible();
+
+  await page.goto('/documents');
+  await option(page, 'Forms').click();
+  await tab(page, 'Interventions').click();
+  await expect(button(page, /^Intervention sheet/)).toHaveCount(2);
+  await field(page, 'Number or customer').fill('fi-2027-0002');
+  await expect(button(page, /^Intervention sheet/)).toHaveCount(1);
+  await button(page, /^Intervention sheet/).click();
+  await expect(marked(page, 'form-facts')).toContainText('Groupe de l’atelier');
+});
+
+test('every leak check that is due is reached from Home, and a call on a unit is taken up again', async ({
+  page,
+}) => {
+  await restoreAtFirstLaunch(page, 'tests/formats/1/backup.tar');
+  await page.goto(`/customers/${id('customers')}`);
+  for (const rank of [1, 2, 3]) {
+    await button(page, 'Add a unit').click();
+    await fill(page, { 'Equipment ID': `Toiture ${rank}`, Fluid: 'R410A', Charge: '5' });
+    await button(page, 'Save').click();
+    await expect(button(page, new RegExp(`^Toiture ${rank}`))).toBeVisible();
+  }
+  await button(page, 'Repair call').click();
+  await marked(page, 'sheet').getByRole('button', { name: 'Groupe de l’atelier' }).click();
+  await expect(page).toHaveURL(`/repairs/${id('repairs')}`);
+  await page.goto('/');
+  await button(page, 'Show more').click();
+  await expect(button(page, /R410A/)).toHaveCount(4);
 });

@@ -96,6 +96,7 @@ test('one search finds customers, projects and documents', async ({ page }) => {
     /^Hélène Exemple Dépannage/,
     /^D-2027-0002/,
     /^F-2027-0001/,
+    /^Acceptance report PV-2027-0001/,
   ])
     await expect(button(page, name)).toBeVisible();
   await search.fill("%' or 1=1 zz");

@@ -46,7 +46,9 @@ test('photos come in upright, resized and without their place, and can be drawn 
   await agree(page, 'Close');
   await expect(marked(page, 'thumbnail')).toHaveCount(2);
 
-  await marked(page, 'thumbnail').last().click();
+  await marked(page, 'thumbnail').first().click();
+  await button(page, 'Next picture').click();
+  await expect(button(page, 'Next picture')).toBeDisabled();
   expect(await inspect(page, 'Photo')).toMatchObject({ size: [600, 400], corner: [2, 2, 2] });
   await button(page, 'Delete').click();
   await agree(page, 'Delete');

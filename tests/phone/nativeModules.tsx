@@ -30,6 +30,14 @@ globalThis.__OPSQLiteProxy = {
   },
 };
 
+for (const name of [
+  'RNCDatePicker',
+  'RNCTimePicker',
+  'RNCMaterialDatePicker',
+  'RNCMaterialTimePicker',
+])
+  NativeModules[name] = { open: jest.fn() };
+
 const mockCrypto = {
   randomUUID,
   digest: (_algorithm, output, data) => output.set(createHash('sha256').update(data).digest()),

@@ -1,16 +1,7 @@
 import { File } from 'expo-file-system';
 import { fireEvent, renderRouter, screen, waitFor } from 'expo-router/testing-library';
 import Share from 'react-native-share';
-
-const patient = { timeout: 30_000 };
-const press = async (name) =>
-  fireEvent.press((await screen.findAllByRole('button', { name }, patient)).at(-1));
-const closed = () => waitFor(() => expect(screen.queryByTestId('sheet')).toBeNull(), patient);
-
-async function type(values) {
-  for (const [label, value] of Object.entries(values))
-    await fireEvent.changeText(await screen.findByLabelText(label, {}, patient), value);
-}
+import { closed, patient, press, type } from './steps';
 
 async function pick(reference) {
   await type({ 'Reference, brand or range': reference });

@@ -1,5 +1,5 @@
 import type { Context } from '@/services/context';
-import { createForm, getForm, saveForm, type NewForm } from '@/services/forms/forms';
+import { startForm, getForm, saveForm, type NewForm } from '@/services/forms/forms';
 import { prepareForm, signForm } from '@/services/forms/signForm';
 import { drawing } from './records';
 
@@ -56,7 +56,7 @@ export async function fillForm(ctx: Context, id: string, values: object) {
 export async function seedForm(ctx: Context, start: Partial<NewForm>, values: object) {
   return fillForm(
     ctx,
-    await createForm(ctx, { kind: 'intervention', projectId: null, unitId: null, ...start }),
+    await startForm(ctx, { kind: 'intervention', projectId: null, unitId: null, ...start }),
     values,
   );
 }

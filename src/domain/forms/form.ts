@@ -74,6 +74,10 @@ export type FrozenForm = FilledForm & {
 };
 export type FrozenFormOf<Kind extends FormKind> = Extract<FrozenForm, { kind: Kind }>;
 
+export function acceptsWork(form: FilledForm): boolean {
+  return form.kind === 'acceptance' && form.values.outcome !== 'refused';
+}
+
 function emptied(node: unknown, [key, ...rest]: readonly PropertyKey[]): unknown {
   if (key === undefined) return '';
   const parent = node as Record<PropertyKey, unknown>;

@@ -4,8 +4,7 @@ import type { Message } from '@/i18n/message';
 import { because, dateField, optional, optionalText, reasonOf, required } from '../fields';
 import { circuitFields, fluidField, knownFluid } from '../fluids';
 import { keysOf } from '../keys';
-import { MASS_UNITS, massField } from '../mass';
-import { measured } from '../sizingText';
+import { describeMass as kg, MASS_UNITS, massField } from '../mass';
 
 export const NATURES = {
   assembly: { en: 'Assembly', fr: 'Assemblage de l’équipement' },
@@ -29,8 +28,6 @@ export const WASTES = {
 export const LEAK_RESULTS = ['none', 'tight', 'leaks'] as const;
 /** A to E of box 11. */
 const QUANTITIES = ['virginG', 'recycledG', 'reclaimedG', 'treatmentG', 'reuseG'] as const;
-
-const kg = (grams: number): Message => measured(grams / 1000, 'kg', 3);
 
 const text = {
   nameplate: {

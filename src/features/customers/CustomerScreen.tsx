@@ -40,6 +40,7 @@ import { mediaText } from '../media/text';
 import { History, historyTitle } from '../projects/HistoryTab';
 import { UnitRow, unitText } from '../units/UnitRow';
 import { UnitSheet } from '../units/UnitSheet';
+import { useUnitChoice } from '../units/useUnitChoice';
 import { customerText } from './CustomerFields';
 import { CustomerSheet } from './CustomerSheet';
 
@@ -81,6 +82,7 @@ function Details({
   const { id, phone, email, billingAddress, notes } = customer;
   const ctx = useServices();
   const [adding, setAdding] = useState(false);
+  const [askUnit, unitChoice] = useUnitChoice();
   const { projects, units } = useQuery(getHoldings, id).data ?? {};
   if (!projects || !units) return null;
   const sites = [
@@ -95,10 +97,12 @@ function Details({
           <Button
             grow
             label={unitText.repair}
-            onPress={async () =>
-              router.push(
-                `/repairs/${await startRepair(ctx, id, units.length === 1 ? (units[0]?.id ?? null) : null)}`,
-              )
+            onPress={() =>
+              askUnit({
+                units: units.filter(({ dismantledOn }) => !dismantledOn),
+                onPick: async (unitId) =>
+                  router.push(`/repairs/${await startRepair(ctx, id, unitId)}`),
+              })
             }
           />
           <Button
@@ -154,6 +158,7 @@ function Details({
         <Row icon={Plus} title={unitText.add} onPress={() => setAdding(true)} />
       </Plate>
       {adding && <UnitSheet customerId={id} onClose={() => setAdding(false)} />}
+      {unitChoice}
       {sites.length > 0 && (
         <Plate title={text.sites} flush>
           {sites.map((site) => (

@@ -1,12 +1,17 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import FileText from 'lucide-react-native/icons/file-text';
 import { useState, type ReactElement } from 'react';
+import { FormRow } from '@/features/forms/FormRow';
+import { FormScreen } from '@/features/forms/FormScreen';
 import { InvoiceScreen } from '@/features/invoices/InvoiceScreen';
 import { QuoteScreen } from '@/features/quotes/QuoteScreen';
+import { FORMS } from '@/domain/forms/form';
+import { keysOf } from '@/domain/keys';
 import { QUOTE_STATUSES } from '@/domain/quote';
 import type { Context } from '@/services/context';
 import { listInvoices, listQuotes, type DocumentSummary } from '@/services/documents/documentLists';
-import { Choice } from '@/ui/Choice';
+import { findForms, type FoundForm } from '@/services/forms/formLists';
+import { Choice, type Option } from '@/ui/Choice';
 import { EmptyState } from '@/ui/EmptyState';
 import { List } from '@/ui/List';
 import { Loaded } from '@/ui/Loaded';
@@ -25,6 +30,11 @@ const text = {
   title: { en: 'Documents', fr: 'Documents' },
   quotes: { en: 'Quotes', fr: 'Devis' },
   invoices: { en: 'Invoices', fr: 'Factures' },
+  forms: { en: 'Forms', fr: 'Fiches et PV' },
+  intervention: { en: 'Interventions', fr: 'Interventions' },
+  contract: { en: 'Contracts', fr: 'Contrats' },
+  acceptance: { en: 'Acceptances', fr: 'Réceptions' },
+  lifting: { en: 'Liftings', fr: 'Levées' },
   all: { en: 'All', fr: 'Tout' },
   search: { en: 'Number or customer', fr: 'Numéro ou client' },
   empty: { en: 'No documents here', fr: 'Aucun document ici' },
@@ -32,31 +42,52 @@ const text = {
     en: 'A quote starts from a project, and its invoice comes with the signature.',
     fr: 'Un devis se crée depuis un chantier, et sa facture suit la signature.',
   },
+  formsHint: {
+    en: 'A form starts from a project’s Documents tab, or from an installed unit.',
+    fr: 'Une fiche se crée dans l’onglet Documents d’un chantier, ou depuis un équipement installé.',
+  },
   choose: { en: 'Choose a document', fr: 'Choisissez un document' },
   chooseHint: { en: 'It opens here.', fr: 'Il s’ouvrira ici.' },
 };
 
-const showsInvoices = (filter: string): boolean =>
-  filter === 'invoices' || INVOICE_STATUSES.some((status) => status === filter);
+const FORM_KINDS = keysOf(FORMS);
 
-/** `filter` is a status, or "quotes" or "invoices" for all of a kind. */
+const byStatus = (value: keyof typeof STATUSES): Option<string> => ({
+  value,
+  label: STATUSES[value].label,
+});
+
+/** What each kind of document can be narrowed to. */
+const FILTERS = {
+  quotes: QUOTE_STATUSES.map(byStatus),
+  invoices: INVOICE_STATUSES.map(byStatus),
+  forms: FORM_KINDS.map((value): Option<string> => ({ value, label: text[value] })),
+};
+
+function kindOf(filter: string): keyof typeof FILTERS {
+  return (
+    keysOf(FILTERS).find(
+      (kind) => kind === filter || FILTERS[kind].some(({ value }) => value === filter),
+    ) ?? 'quotes'
+  );
+}
+
+/** `filter` is a kind of document, or one of its filters. */
 function listDocuments(
   ctx: Context,
   filter: string,
   search: string,
   limit: number,
-): Promise<DocumentSummary[]> {
-  return showsInvoices(filter)
-    ? listInvoices(ctx, {
-        status: INVOICE_STATUSES.find((status) => status === filter),
-        search,
-        limit,
-      })
-    : listQuotes(ctx, {
-        status: QUOTE_STATUSES.find((status) => status === filter),
-        search,
-        limit,
-      });
+): Promise<(DocumentSummary | FoundForm)[]> {
+  const isChosen = (value: string): boolean => value === filter;
+  switch (kindOf(filter)) {
+    case 'quotes':
+      return listQuotes(ctx, { status: QUOTE_STATUSES.find(isChosen), search, limit });
+    case 'invoices':
+      return listInvoices(ctx, { status: INVOICE_STATUSES.find(isChosen), search, limit });
+    case 'forms':
+      return findForms(ctx, { kind: FORM_KINDS.find(isChosen), search, limit });
+  }
 }
 
 function DocumentList({ selected, open }: Selection): ReactElement {
@@ -64,8 +95,7 @@ function DocumentList({ selected, open }: Selection): ReactElement {
   const [search, setSearch] = useState('');
   const { limit, more } = usePaging(filter + search);
   const query = useQuery(listDocuments, filter, search, limit);
-  const kind = showsInvoices(filter) ? 'invoices' : 'quotes';
-  const statuses = kind === 'quotes' ? QUOTE_STATUSES : INVOICE_STATUSES;
+  const kind = kindOf(filter);
   const setFilter = (status: string): void => router.setParams({ status });
   return (
     <Screen title={text.title} back={false} scroll={false}>
@@ -75,19 +105,13 @@ function DocumentList({ selected, open }: Selection): ReactElement {
           hideLabel
           value={kind}
           onChange={setFilter}
-          options={[
-            { value: 'quotes', label: text.quotes },
-            { value: 'invoices', label: text.invoices },
-          ]}
+          options={keysOf(FILTERS).map((value) => ({ value, label: text[value] }))}
         />
       </SearchBar>
       <TabStrip
         value={filter}
         onChange={setFilter}
-        tabs={[
-          { value: kind, label: text.all },
-          ...statuses.map((value) => ({ value, label: STATUSES[value].label })),
-        ]}
+        tabs={[{ value: kind, label: text.all }, ...FILTERS[kind]]}
       />
       <Loaded query={query}>
         {(documents) => (
@@ -96,15 +120,21 @@ function DocumentList({ selected, open }: Selection): ReactElement {
             keyOf={({ id }) => id}
             extraData={selected}
             onEndReached={() => more(documents.length)}
-            empty={<EmptyState icon={FileText} title={text.empty} hint={text.hint} />}
+            empty={
+              <EmptyState
+                icon={FileText}
+                title={text.empty}
+                hint={kind === 'forms' ? text.formsHint : text.hint}
+              />
+            }
             renderItem={(document) => {
-              const path = documentPath(document);
-              return (
-                <DocumentRow
-                  document={document}
-                  selected={path === selected}
-                  onPress={() => open(path, path)}
-                />
+              const isForm = 'unitId' in document;
+              const path = isForm ? `/forms/${document.id}` : documentPath(document);
+              const row = { selected: path === selected, onPress: () => open(path, path) };
+              return isForm ? (
+                <FormRow form={document} {...row} />
+              ) : (
+                <DocumentRow document={document} {...row} />
               );
             }}
           />
@@ -116,6 +146,7 @@ function DocumentList({ selected, open }: Selection): ReactElement {
 
 function DocumentDetail({ path }: { path: string }): ReactElement {
   const [, kind, id = ''] = path.split('/');
+  if (kind === 'forms') return <FormScreen id={id} />;
   return kind === 'quotes' ? <QuoteScreen id={id} /> : <InvoiceScreen id={id} />;
 }
 

@@ -3,7 +3,7 @@ import FileText from 'lucide-react-native/icons/file-text';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { listProjectDocuments } from '@/services/documents/documentLists';
-import { listForms } from '@/services/forms/forms';
+import { listForms } from '@/services/forms/formLists';
 import { createInvoiceDraft, listInvoiceDrafts } from '@/services/invoices/invoiceDrafts';
 import { createQuote } from '@/services/quotes/quotes';
 import { Body } from '@/ui/Body';

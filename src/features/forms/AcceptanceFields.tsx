@@ -32,12 +32,12 @@ import { text as shared } from './text';
 
 const text = {
   outcome: { en: 'The customer accepts the work', fr: 'Réception des travaux' },
-  reason: { en: 'Why it is refused', fr: 'Motifs du refus' },
   reservation: (rank: number): Message => ({ en: `Reservation ${rank}`, fr: `Réserve ${rank}` }),
   what: { en: 'What is to be mended', fr: 'Ce qui est à reprendre' },
   deadline: { en: 'Deadline', fr: 'À lever avant le' },
   add: { en: 'Add a reservation', fr: 'Ajouter une réserve' },
   removePhoto: { en: 'Take this photo off the report', fr: 'Retirer cette photo du procès-verbal' },
+  remove: { en: 'Take off', fr: 'Retirer' },
   removed: { en: 'Removed from the report', fr: 'Retiré du procès-verbal' },
   lifted: { en: 'Tick those that are lifted', fr: 'Cochez celles qui sont levées' },
 };
@@ -64,7 +64,12 @@ function Photos({ name, projectId }: { name: string; projectId: string }): React
     <Inline wrap>
       {ids.map((id) => (
         <View key={id} style={styles.photo}>
-          <Thumbnail id={id} label={text.removePhoto} onPress={() => remove(id)} />
+          <Thumbnail
+            id={id}
+            label={text.removePhoto}
+            caption={text.remove}
+            onPress={() => remove(id)}
+          />
         </View>
       ))}
       <Button
@@ -103,7 +108,7 @@ export function AcceptanceFields({ projectId }: { projectId: string }): ReactEle
           label={text.outcome}
           options={keysOf(OUTCOMES).map((value) => ({ value, label: OUTCOMES[value] }))}
         />
-        {outcome === 'refused' && <TextField name="reason" label={text.reason} multiline />}
+        {outcome === 'refused' && <TextField name="reason" label={shared.reason} multiline />}
       </Plate>
       {outcome === 'reserved' &&
         reservations.map((_, rank) => (
@@ -148,4 +153,4 @@ export function LiftingFields(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ photo: { width: 72 } });
+const styles = StyleSheet.create({ photo: { width: 88 } });

@@ -4,7 +4,9 @@ import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
 import { ANNEX_KINDS, FORMS, type AnnexKind } from '@/domain/forms/form';
 import type { Message } from '@/i18n/message';
-import { createForm, listAnnexes, type FormSummary, type NewForm } from '@/services/forms/forms';
+import { listAnnexes, type FormSummary } from '@/services/forms/formLists';
+import { startForm, type NewForm } from '@/services/forms/forms';
+import { listProjectUnits } from '@/services/units/units';
 import { Checkbox } from '@/ui/Checkbox';
 import { Column } from '@/ui/layout';
 import { Plate } from '@/ui/Plate';
@@ -12,6 +14,7 @@ import { Row } from '@/ui/Row';
 import { useServices } from '@/ui/services';
 import { useQuery } from '@/ui/useQuery';
 import type { QuoteDraft } from '../quotes/QuoteDraft';
+import { useUnitChoice } from '../units/useUnitChoice';
 import { FormRow } from './FormRow';
 import { text as shared } from './text';
 
@@ -29,7 +32,7 @@ export const NEW_FORM: Record<AnnexKind, Message> = {
 /** Gives the function that opens a form, starting it first if need be. */
 export function useOpenForm(): (start: NewForm, id?: string | null) => Promise<void> {
   const ctx = useServices();
-  return async (start, id) => router.push(`/forms/${id ?? (await createForm(ctx, start))}`);
+  return async (start, id) => router.push(`/forms/${id ?? (await startForm(ctx, start))}`);
 }
 
 interface QuoteProps {
@@ -85,7 +88,6 @@ export const QuoteAnnexes = observer(function QuoteAnnexes({
   );
 });
 
-/** A project's forms. A new one goes to the first circuit that has none of its kind. */
 export function ProjectAnnexes({
   projectId,
   forms,
@@ -95,12 +97,13 @@ export function ProjectAnnexes({
 }): ReactElement {
   const ctx = useServices();
   const open = useOpenForm();
+  const [askUnit, unitSheet] = useUnitChoice();
 
   async function start(kind: AnnexKind): Promise<void> {
-    const others = await listAnnexes(ctx, projectId, null, [kind]);
-    const next =
-      others.find(({ id }) => id === null) ?? (others.length === 1 ? others[0] : undefined);
-    await open({ kind, projectId, unitId: next?.unitId ?? null });
+    await askUnit({
+      units: kind === 'acceptance' ? [] : await listProjectUnits(ctx, projectId),
+      onPick: (unitId) => open({ kind, projectId, unitId }),
+    });
   }
 
   return (
@@ -117,6 +120,7 @@ export function ProjectAnnexes({
           onPress={() => start(kind)}
         />
       ))}
+      {unitSheet}
     </Plate>
   );
 }

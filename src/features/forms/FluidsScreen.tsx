@@ -4,7 +4,7 @@ import Paperclip from 'lucide-react-native/icons/paperclip';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactElement } from 'react';
 import { yearOf } from '@/domain/dates';
-import { measured } from '@/domain/sizingText';
+import { describeMass } from '@/domain/mass';
 import { common } from '@/i18n/common';
 import { today } from '@/services/context';
 import { exportFluidTotals, getFluidTotals } from '@/services/forms/fluidBalance';
@@ -27,8 +27,6 @@ export const fluidsTitle = { en: 'Refrigerants', fr: 'Fluides frigorigènes' };
 const text = {
   year: { en: 'Year', fr: 'Année' },
   totals: { en: 'Yearly totals', fr: 'Bilan annuel' },
-  charged: { en: 'Charged', fr: 'Chargé' },
-  recovered: { en: 'Recovered', fr: 'Récupéré' },
   export: { en: 'Export as CSV', fr: 'Exporter en CSV' },
   empty: {
     title: { en: 'No fluid handled that year', fr: 'Aucun fluide manipulé cette année-là' },
@@ -40,7 +38,7 @@ const text = {
   blank: { en: 'Official blank, Cerfa 15497*04', fr: 'Imprimé officiel, Cerfa 15497*04' },
   drawn: {
     en: 'The app draws each sheet itself. Pick the official PDF to have it filled instead.',
-    fr: 'L’application dessine chaque fiche. Choisissez le PDF officiel pour qu’elle le remplisse plutôt.',
+    fr: 'L’application dessine chaque fiche. Choisissez le PDF officiel pour qu’elle le remplisse à la place.',
   },
   picked: {
     en: 'Sheets are filled into your file.',
@@ -98,8 +96,8 @@ export function FluidsScreen(): ReactElement {
             columns={3}
             cells={[
               { label: shared.fluid, value: fluid },
-              { label: text.charged, value: measured(chargedG / 1000, 'kg', 3) },
-              { label: text.recovered, value: measured(recoveredG / 1000, 'kg', 3) },
+              { label: shared.charged, value: describeMass(chargedG) },
+              { label: shared.recovered, value: describeMass(recoveredG) },
             ]}
           />
         ))}

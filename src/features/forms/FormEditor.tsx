@@ -16,12 +16,12 @@ import { Draft } from '@/ui/Draft';
 import { Form } from '@/ui/form/Form';
 import { SubmitButton } from '@/ui/form/SubmitButton';
 import { DateField, TextField } from '@/ui/form/TextField';
-import { goBack } from '@/ui/navigation';
 import { useOverlays } from '@/ui/overlays';
 import { Plate } from '@/ui/Plate';
 import { Screen } from '@/ui/Screen';
 import { useServices } from '@/ui/services';
 import { NotSaved, useDraft } from '@/ui/useDraft';
+import { useLeaveDeleted } from '@/ui/useLeaveDeleted';
 import { pdfText } from '../pdf/PdfScreen';
 import { AcceptanceFields, LiftingFields } from './AcceptanceFields';
 import { EquipmentFields, FluidFields } from './CircuitFields';
@@ -55,6 +55,7 @@ export function FormEditor({ id, form, projectId }: StoredForm): ReactElement {
   const ctx = useServices();
   const { ask, confirmDelete } = useOverlays();
   const draft = useDraft(() => new Draft(form, (changed) => saveForm(ctx, id, changed)));
+  const leave = useLeaveDeleted();
   const { kind } = form;
 
   async function sign(): Promise<void> {
@@ -74,7 +75,7 @@ export function FormEditor({ id, form, projectId }: StoredForm): ReactElement {
     if (!(await confirmDelete(text.deleteTitle))) return;
     await draft.flush();
     await deleteForm(ctx, id);
-    goBack();
+    leave();
   }
 
   return (

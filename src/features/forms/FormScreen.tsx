@@ -2,25 +2,20 @@ import { router } from 'expo-router';
 import Eye from 'lucide-react-native/icons/eye';
 import Share from 'lucide-react-native/icons/share-2';
 import type { ReactElement } from 'react';
-import { OUTCOMES } from '@/domain/forms/acceptance';
-import { FORMS, type FrozenForm } from '@/domain/forms/form';
-import { measured } from '@/domain/sizingText';
-import { formatDate } from '@/i18n/format';
+import { acceptsWork, FORMS, type FrozenForm } from '@/domain/forms/form';
 import { dotted, type Message } from '@/i18n/message';
 import type { Context } from '@/services/context';
 import { listQuotes } from '@/services/documents/documentLists';
-import { getForm, listForms, type FormSummary, type StoredForm } from '@/services/forms/forms';
+import { listForms, type FormSummary } from '@/services/forms/formLists';
+import { getForm, type StoredForm } from '@/services/forms/forms';
 import { listReservations, startLifting, type Reservation } from '@/services/forms/reservations';
 import { getFormPdf } from '@/services/forms/signForm';
 import { getFollowUp, type FollowUp } from '@/services/invoices/followUp';
-import { Badge } from '@/ui/Badge';
 import { Button } from '@/ui/Button';
-import { Cells, type Cell } from '@/ui/Cells';
 import { Inline } from '@/ui/layout';
 import { Loaded } from '@/ui/Loaded';
 import { Notice } from '@/ui/Notice';
 import { Plate } from '@/ui/Plate';
-import { Row } from '@/ui/Row';
 import { Screen } from '@/ui/Screen';
 import { useServices } from '@/ui/services';
 import { useQuery, useQueryOnce } from '@/ui/useQuery';
@@ -29,7 +24,9 @@ import { QuoteFollowUp } from '../documents/QuoteFollowUp';
 import { PdfScreen, pdfText } from '../pdf/PdfScreen';
 import { BackToRepair } from '../repairs/BackToRepair';
 import { FormEditor } from './FormEditor';
+import { FormFacts } from './FormFacts';
 import { FormRow } from './FormRow';
+import { ReservationRow } from './ReservationRow';
 import { text as shared } from './text';
 
 const text = {
@@ -37,11 +34,6 @@ const text = {
     en: `Signed by ${installer} and ${customer}. It can no longer be edited.`,
     fr: `Signé par ${installer} et ${customer}. Ce document n’est plus modifiable.`,
   }),
-  outcome: { en: 'Acceptance', fr: 'Réception' },
-  charged: { en: 'Charged', fr: 'Chargé' },
-  recovered: { en: 'Recovered', fr: 'Récupéré' },
-  lifted: { en: 'Lifted', fr: 'Levée' },
-  open: { en: 'To lift', fr: 'À lever' },
   lift: { en: 'Lift reservations', fr: 'Lever des réserves' },
 };
 
@@ -54,9 +46,7 @@ interface FormFile extends StoredForm {
 
 async function getFormFile(ctx: Context, id: string): Promise<FormFile> {
   const stored = await getForm(ctx, id);
-  const document = stored.signed?.document;
-  const accepted = document?.kind === 'acceptance' && document.values.outcome !== 'refused';
-  if (!accepted || !stored.projectId)
+  if (!stored.signed || !acceptsWork(stored.signed.document) || !stored.projectId)
     return { ...stored, reservations: [], liftings: [], followUps: [] };
   return {
     ...stored,
@@ -68,25 +58,6 @@ async function getFormFile(ctx: Context, id: string): Promise<FormFile> {
       ),
     ),
   };
-}
-
-function factsOf(form: FrozenForm): Cell[] {
-  const kg = (grams: number): Message => measured(grams / 1000, 'kg', 3);
-  const date = { label: shared.date, value: formatDate(form.values.date ?? '') };
-  if (form.kind === 'lifting') return [date];
-  if (form.kind === 'acceptance')
-    return [date, { label: text.outcome, value: OUTCOMES[form.values.outcome || 'refused'] }];
-  const fluid = {
-    label: shared.fluid,
-    value: dotted(form.values.fluid, kg(form.values.chargeG ?? 0)),
-  };
-  if (form.kind === 'contract') return [date, fluid];
-  return [
-    date,
-    fluid,
-    { label: text.charged, value: kg(form.values.chargedG) },
-    { label: text.recovered, value: kg(form.values.recoveredG) },
-  ];
 }
 
 function SignedForm({
@@ -130,23 +101,11 @@ function SignedForm({
           text={text.signedBy(signatures.installer.name, signatures.customer.name)}
         />
       )}
-      <Plate flush>
-        <Cells cells={factsOf(document)} />
-      </Plate>
+      <FormFacts form={document} />
       {reservations.length > 0 && (
         <Plate title={shared.reservations} flush>
-          {reservations.map(({ rank, text: words, deadline, liftedOn }) => (
-            <Row
-              key={rank}
-              title={words}
-              value={formatDate(liftedOn ?? deadline ?? '')}
-              badge={
-                <Badge
-                  tone={liftedOn ? 'good' : 'warn'}
-                  label={liftedOn ? text.lifted : text.open}
-                />
-              }
-            />
+          {reservations.map((reservation) => (
+            <ReservationRow key={reservation.rank} {...reservation} />
           ))}
           {liftings.map((form) => (
             <FormRow key={form.id} form={form} />

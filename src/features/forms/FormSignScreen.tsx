@@ -1,12 +1,14 @@
 import FileText from 'lucide-react-native/icons/file-text';
 import { useState, type ReactElement } from 'react';
 import { FORMS, formSignerSchema, type FormSigner } from '@/domain/forms/form';
-import { getFormPdf, prepareForm, signForm, type FormOffer } from '@/services/forms/signForm';
+import { renderFormPdf } from '@/services/forms/renderForms';
+import { prepareForm, signForm, type FormOffer } from '@/services/forms/signForm';
 import type { Bytes } from '@/services/ports';
 import { Button } from '@/ui/Button';
 import { BLANK_DRAWING } from '@/ui/DrawingPad';
 import { Form } from '@/ui/form/Form';
 import { TextField } from '@/ui/form/TextField';
+import { Inline } from '@/ui/layout';
 import { Loaded } from '@/ui/Loaded';
 import { goBack } from '@/ui/navigation';
 import { PdfView } from '@/ui/PdfView';
@@ -17,6 +19,9 @@ import { Sheet } from '@/ui/Sheet';
 import { useQueryOnce } from '@/ui/useQuery';
 import { useRouteId } from '@/ui/useRouteId';
 import { SignatureField } from '../signature/SignaturePad';
+import { FormFacts } from './FormFacts';
+import { ReservationRow } from './ReservationRow';
+import { text as shared } from './text';
 
 const text = {
   installer: { en: 'The installer signs', fr: 'Signature de l’entreprise' },
@@ -32,7 +37,8 @@ function Signing({ offer }: { offer: FormOffer }): ReactElement {
   const ctx = useServices();
   const [installer, setInstaller] = useState<FormSigner | null>(null);
   const [pdf, setPdf] = useState<Bytes | null>(null);
-  const { kind, buyer, seller } = offer.document;
+  const { document } = offer;
+  const { kind, buyer, seller } = document;
   const { id } = offer.stored;
   const start = installer
     ? { name: buyer.type === 'person' ? buyer.name : '', role: '', drawing: BLANK_DRAWING }
@@ -54,15 +60,25 @@ function Signing({ offer }: { offer: FormOffer }): ReactElement {
         subtitle={buyer.name}
         footer={<SignatureField label={installer ? text.confirm : text.next} />}
       >
+        <Plate title={installer ? text.customer : text.installer}>
+          <Inline>
+            <TextField fill name="name" label={text.name} autoCapitalize="words" />
+            <TextField fill name="role" label={text.role} />
+          </Inline>
+        </Plate>
+        <FormFacts form={document} />
+        {document.kind === 'acceptance' && document.values.outcome === 'reserved' && (
+          <Plate title={shared.reservations} flush>
+            {document.values.reservations.map((reservation, rank) => (
+              <ReservationRow key={rank} {...reservation} liftedOn={null} />
+            ))}
+          </Plate>
+        )}
         <Button
           label={text.read}
           icon={FileText}
-          onPress={async () => setPdf((await getFormPdf(ctx, id)).bytes)}
+          onPress={async () => setPdf(await renderFormPdf(ctx, document))}
         />
-        <Plate title={installer ? text.customer : text.installer}>
-          <TextField name="name" label={text.name} autoCapitalize="words" />
-          <TextField name="role" label={text.role} />
-        </Plate>
         {pdf && (
           <Sheet title={FORMS[kind].name} scroll={false} onClose={() => setPdf(null)}>
             <PdfView bytes={pdf} />

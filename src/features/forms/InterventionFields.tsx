@@ -5,8 +5,7 @@ import { leakRuleOf } from '@/domain/fluids';
 import { asItStands } from '@/domain/forms/form';
 import { LEAK_RESULTS, NATURES, WASTES, type TypedIntervention } from '@/domain/forms/intervention';
 import { keysOf } from '@/domain/keys';
-import { MASS_UNITS } from '@/domain/mass';
-import { measured } from '@/domain/sizingText';
+import { MASS_UNITS, describeMass } from '@/domain/mass';
 import { Button } from '@/ui/Button';
 import { Cells } from '@/ui/Cells';
 import { CheckField, CheckListField, ChoiceField, SelectField } from '@/ui/form/choiceFields';
@@ -138,10 +137,10 @@ export function InterventionFields(): ReactElement | null {
             cells={[
               {
                 label: text.totalCharged,
-                value: measured(chargedG / 1000, 'kg', 3),
+                value: describeMass(chargedG),
                 testID: 'charged',
               },
-              { label: text.totalRecovered, value: measured(recoveredG / 1000, 'kg', 3) },
+              { label: text.totalRecovered, value: describeMass(recoveredG) },
             ]}
           />
           <Column pad="m">

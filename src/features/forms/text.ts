@@ -18,5 +18,10 @@ export const text = {
   },
   signed: { en: 'Signed', fr: 'Signé' },
   toFill: { en: 'To fill in', fr: 'À remplir' },
+  charged: { en: 'Charged', fr: 'Chargé' },
+  recovered: { en: 'Recovered', fr: 'Récupéré' },
+  reason: { en: 'Why it is refused', fr: 'Motifs du refus' },
   reservations: { en: 'Reservations', fr: 'Réserves' },
+  lifted: { en: 'Lifted', fr: 'Levée' },
+  toLift: { en: 'To lift', fr: 'À lever' },
 };

@@ -12,7 +12,8 @@ import { STATUSES } from '@/features/documents/status';
 import { describeLicence } from '@/features/licence/text';
 import { NewJobButton, NoProjects, ProjectRow } from '@/features/projects/ProjectRow';
 import { HOME, SECTIONS } from '@/features/shell/sections';
-import { getHome, type Home } from '@/services/home';
+import { common } from '@/i18n/common';
+import { CHECKS_SHOWN, getHome, type Home } from '@/services/home';
 import { loadExample } from '@/services/projects/example';
 import { Button } from '@/ui/Button';
 import { Cells } from '@/ui/Cells';
@@ -80,18 +81,20 @@ function Dashboard({
           )}
         </Plate>
       )}
-      <Plate title={text.quotes} flush>
-        <Cells
-          columns={4}
-          variant="figure"
-          cells={QUOTE_STATUSES.map((status) => ({
-            label: STATUSES[status].label,
-            value: String(quoteCounts[status] ?? 0),
-            testID: `count-${status}`,
-            onPress: () => router.navigate(`/documents?status=${status}`),
-          }))}
-        />
-      </Plate>
+      {projects.length > 0 && (
+        <Plate title={text.quotes} flush>
+          <Cells
+            columns={4}
+            variant="figure"
+            cells={QUOTE_STATUSES.map((status) => ({
+              label: STATUSES[status].label,
+              value: String(quoteCounts[status] ?? 0),
+              testID: `count-${status}`,
+              onPress: () => router.navigate(`/documents?status=${status}`),
+            }))}
+          />
+        </Plate>
+      )}
       <Plate flush>
         <Cells
           columns={wide ? 6 : 3}
@@ -105,9 +108,16 @@ function Dashboard({
       <ToChase documents={toChase} />
       {checksDue.length > 0 && (
         <Plate title={unitText.checksDue} flush>
-          {checksDue.map((unit) => (
+          {checksDue.slice(0, CHECKS_SHOWN).map((unit) => (
             <UnitRow key={unit.id} unit={unit} />
           ))}
+          {checksDue.length > CHECKS_SHOWN && (
+            <Button
+              variant="quiet"
+              label={common.showMore}
+              onPress={() => router.push('/leak-checks')}
+            />
+          )}
         </Plate>
       )}
       <Plate title={text.recent} flush>

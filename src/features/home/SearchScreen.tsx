@@ -1,23 +1,22 @@
 import { router } from 'expo-router';
 import Search from 'lucide-react-native/icons/search';
 import { useState, type ReactElement } from 'react';
-import { searchWords } from '@/domain/search';
-import type { Message } from '@/i18n/message';
-import type { Context } from '@/services/context';
-import { listCustomers } from '@/services/customers/customers';
-import { listInvoices, listQuotes } from '@/services/documents/documentLists';
-import { listProjects } from '@/services/projects/projectList';
+import { keysOf } from '@/domain/keys';
+import { common } from '@/i18n/common';
+import { searchAll, type Findings } from '@/services/searchAll';
 import { Body } from '@/ui/Body';
+import { Button } from '@/ui/Button';
 import { EmptyState } from '@/ui/EmptyState';
 import { Plate } from '@/ui/Plate';
 import { Screen } from '@/ui/Screen';
 import { SearchBar } from '@/ui/SearchBar';
-import { together, useQuery } from '@/ui/useQuery';
+import { useQuery } from '@/ui/useQuery';
 import { CustomerRow } from '../customers/CustomerRow';
 import { DocumentRow } from '../documents/DocumentRow';
+import { FormRow } from '../forms/FormRow';
 import { ProjectRow } from '../projects/ProjectRow';
 
-const limit = 5;
+const ROWS = { first: 3, more: 20 };
 
 export const searchTitle = { en: 'Search', fr: 'Rechercher' };
 
@@ -25,12 +24,14 @@ const text = {
   field: { en: 'Name, town, phone or number', fr: 'Nom, ville, téléphone ou numéro' },
   customers: { en: 'Customers', fr: 'Clients' },
   projects: { en: 'Projects', fr: 'Chantiers' },
-  documents: { en: 'Documents', fr: 'Documents' },
+  quotes: { en: 'Quotes', fr: 'Devis' },
+  invoices: { en: 'Invoices and credit notes', fr: 'Factures et avoirs' },
+  forms: { en: 'Forms', fr: 'Fiches et procès-verbaux' },
   start: {
     title: { en: 'Search everything', fr: 'Cherchez partout' },
     hint: {
-      en: 'Customers, projects, quotes and invoices.',
-      fr: 'Clients, chantiers, devis et factures.',
+      en: 'Customers, projects, quotes, invoices and forms.',
+      fr: 'Clients, chantiers, devis, factures et fiches.',
     },
   },
   none: {
@@ -39,53 +40,51 @@ const text = {
   },
 };
 
-const findAll = together({
-  customers: (ctx, search) => listCustomers(ctx, search, limit),
-  projects: (ctx, search) => listProjects(ctx, { search, limit }),
-  quotes: (ctx, search) => listQuotes(ctx, { search, limit }),
-  invoices: (ctx, search) => listInvoices(ctx, { search, limit }),
-});
-
-async function find(
-  ctx: Context,
-  search: string,
-): Promise<Awaited<ReturnType<typeof findAll>> | null> {
-  return searchWords(search).length > 0 ? findAll(ctx, search) : null;
+function rowsOf(found: Findings): Record<keyof Findings, ReactElement[]> {
+  return {
+    customers: found.customers.map((customer) => (
+      <CustomerRow
+        key={customer.id}
+        customer={customer}
+        onPress={() => router.push(`/customers/${customer.id}`)}
+      />
+    )),
+    projects: found.projects.map((project) => <ProjectRow key={project.id} project={project} />),
+    quotes: found.quotes.map((quote) => <DocumentRow key={quote.id} document={quote} />),
+    invoices: found.invoices.map((invoice) => <DocumentRow key={invoice.id} document={invoice} />),
+    forms: found.forms.map((form) => <FormRow key={form.id} form={form} />),
+  };
 }
 
 function Results({ search }: { search: string }): ReactElement {
-  const found = useQuery(find, search).data;
+  const [widened, setWidened] = useState<Partial<Record<keyof Findings, number>>>({});
+  // One more than is shown tells that there are more.
+  const found = useQuery(
+    searchAll,
+    search,
+    1 + Math.max(ROWS.first, ...Object.values(widened)),
+  ).data;
   if (!found) return <EmptyState icon={Search} {...text.start} />;
-  const { customers, projects, quotes, invoices } = found;
-  if (Object.values(found).flat().length === 0) return <EmptyState icon={Search} {...text.none} />;
-  const group = (title: Message, rows: ReactElement[]): ReactElement | false =>
-    rows.length > 0 && (
-      <Plate title={title} flush>
-        {rows}
-      </Plate>
-    );
+  const rows = rowsOf(found);
+  const groups = keysOf(rows).filter((group) => rows[group].length > 0);
+  if (groups.length === 0) return <EmptyState icon={Search} {...text.none} />;
   return (
     <Body>
-      {group(
-        text.customers,
-        customers.map((customer) => (
-          <CustomerRow
-            key={customer.id}
-            customer={customer}
-            onPress={() => router.push(`/customers/${customer.id}`)}
-          />
-        )),
-      )}
-      {group(
-        text.projects,
-        projects.map((project) => <ProjectRow key={project.id} project={project} />),
-      )}
-      {group(
-        text.documents,
-        [...quotes, ...invoices].map((document) => (
-          <DocumentRow key={document.id} document={document} />
-        )),
-      )}
+      {groups.map((group) => {
+        const shown = widened[group] ?? ROWS.first;
+        return (
+          <Plate key={group} title={text[group]} flush>
+            {rows[group].slice(0, shown)}
+            {rows[group].length > shown && (
+              <Button
+                variant="quiet"
+                label={common.showMore}
+                onPress={() => setWidened({ ...widened, [group]: shown + ROWS.more })}
+              />
+            )}
+          </Plate>
+        );
+      })}
     </Body>
   );
 }

@@ -1,4 +1,6 @@
 import { router } from 'expo-router';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import PenLine from 'lucide-react-native/icons/pen-line';
 import Trash from 'lucide-react-native/icons/trash';
 import { observer } from 'mobx-react-lite';
@@ -6,12 +8,19 @@ import { useState, type ReactElement } from 'react';
 import { Image } from 'react-native';
 import { common } from '@/i18n/common';
 import { formatInstant } from '@/i18n/format';
-import { deleteMedia, getMedia, saveCaption, type Media } from '@/services/media/media';
+import {
+  deleteMedia,
+  getMediaInAlbum,
+  saveCaption,
+  type MediaInAlbum,
+} from '@/services/media/media';
 import { getMediaUri } from '@/services/media/mediaFiles';
+import { IconButton } from '@/ui/Button';
 import { TouchSurface } from '@/ui/canvas/TouchSurface';
 import { Viewport } from '@/ui/canvas/Viewport';
 import { Draft } from '@/ui/Draft';
 import { Input } from '@/ui/Input';
+import { Inline } from '@/ui/layout';
 import { Loaded } from '@/ui/Loaded';
 import { goBack } from '@/ui/navigation';
 import { useOverlays } from '@/ui/overlays';
@@ -25,12 +34,14 @@ const MAX_CAPTION = 300;
 
 const text = {
   caption: { en: 'Caption', fr: 'Légende' },
+  previous: { en: 'Previous picture', fr: 'Image précédente' },
+  next: { en: 'Next picture', fr: 'Image suivante' },
   draw: { en: 'Draw on it', fr: 'Dessiner dessus' },
   deleteTitle: { en: 'Delete this picture?', fr: 'Supprimer cette image ?' },
 };
 
-const Viewer = observer(function Viewer({ media }: { media: Media }): ReactElement {
-  const { id, projectId, kind, takenAt, width, height } = media;
+const Viewer = observer(function Viewer({ media }: { media: MediaInAlbum }): ReactElement {
+  const { id, projectId, kind, takenAt, width, height, previousId, nextId } = media;
   const ctx = useServices();
   const { confirmDelete } = useOverlays();
   const [viewport] = useState(() => new Viewport(() => ({ x: 0, y: 0, width, height })));
@@ -62,12 +73,27 @@ const Viewer = observer(function Viewer({ media }: { media: Media }): ReactEleme
       footer={
         <>
           <NotSaved draft={caption} />
-          <Input
-            label={text.caption}
-            value={caption.content}
-            maxLength={MAX_CAPTION}
-            onChangeText={caption.set}
-          />
+          <Inline gap="none" align="flex-end">
+            <IconButton
+              label={text.previous}
+              icon={ChevronLeft}
+              disabled={!previousId}
+              onPress={() => router.setParams({ id: previousId })}
+            />
+            <Input
+              fill
+              label={text.caption}
+              value={caption.content}
+              maxLength={MAX_CAPTION}
+              onChangeText={caption.set}
+            />
+            <IconButton
+              label={text.next}
+              icon={ChevronRight}
+              disabled={!nextId}
+              onPress={() => router.setParams({ id: nextId })}
+            />
+          </Inline>
         </>
       }
     >
@@ -92,5 +118,9 @@ const Viewer = observer(function Viewer({ media }: { media: Media }): ReactEleme
 });
 
 export function MediaScreen({ id }: { id: string }): ReactElement {
-  return <Loaded query={useQueryOnce(getMedia, id)}>{(media) => <Viewer media={media} />}</Loaded>;
+  return (
+    <Loaded query={useQueryOnce(getMediaInAlbum, id)}>
+      {(media) => <Viewer key={media.id} media={media} />}
+    </Loaded>
+  );
 }

@@ -12,7 +12,7 @@ import { useQueryOnce } from '@/ui/useQuery';
 interface Props {
   id: string;
   label: Label;
-  caption?: string;
+  caption?: Label;
   onPress: Action;
 }
 

@@ -84,7 +84,8 @@ function Steps({
       title: FORMS.intervention.name,
       subtitle: sheet?.number ?? text.sheetHint,
       done: Boolean(sheet?.number),
-      onPress: () => openForm({ kind: 'intervention', projectId, unitId: null }, sheet?.id),
+      onPress: () =>
+        openForm({ kind: 'intervention', projectId, unitId: unit?.id ?? null }, sheet?.id),
     },
     paying,
   ];
@@ -122,6 +123,9 @@ function Steps({
           <Row key={rank} icon={toneGlyphs[done ? 'good' : 'neutral']} {...step} />
         ))}
       </Plate>
+      {next && project.status !== 'closed' && (
+        <Button variant="quiet" label={text.close} onPress={finish} />
+      )}
       {open === 'quote' && <RepairQuoteSheet projectId={projectId} onClose={close} />}
       {open === 'search' && (
         <Sheet title={text.diagnose} scroll={false} onClose={close}>

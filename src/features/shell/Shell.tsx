@@ -23,7 +23,14 @@ export function Shell(): ReactElement {
     <SafeAreaView edges={['left', 'right']} style={styles.shell}>
       <Sidebar />
       <View style={styles.main}>
-        <Stack screenOptions={{ headerShown: false, contentStyle: styles.ground }} />
+        <Stack
+          screenOptions={{
+            headerShown: false,
+            contentStyle: styles.ground,
+            // From iOS 26 a swipe to the right goes back from anywhere, in the middle of a signature too.
+            fullScreenGestureEnabled: false,
+          }}
+        />
       </View>
       <OverlayHost />
     </SafeAreaView>

@@ -1,9 +1,9 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import type { InstalledUnit } from '@/domain/installedUnit';
-import { measured } from '@/domain/sizingText';
+import type { InstalledUnit, UnitDetails } from '@/domain/installedUnit';
+import { describeMass } from '@/domain/mass';
 import { formatDate } from '@/i18n/format';
-import { dotted } from '@/i18n/message';
+import { dotted, type Message } from '@/i18n/message';
 import { today } from '@/services/context';
 import { Badge } from '@/ui/Badge';
 import { Row } from '@/ui/Row';
@@ -17,17 +17,24 @@ export const unitText = {
   dismantled: { en: 'Dismantled', fr: 'Démantelé' },
 };
 
+export function describeFilling({
+  fluid,
+  chargeG,
+}: Pick<UnitDetails, 'fluid' | 'chargeG'>): Message {
+  return dotted(fluid, chargeG !== null && describeMass(chargeG));
+}
+
 export function UnitRow({
   unit,
 }: {
   unit: InstalledUnit & { customerName?: string };
 }): ReactElement {
-  const { id, equipment, fluid, chargeG, nextCheckOn, dismantledOn, customerName = null } = unit;
+  const { id, equipment, nextCheckOn, dismantledOn, customerName = null } = unit;
   const late = today(useServices()) > (nextCheckOn ?? '');
   return (
     <Row
       title={equipment}
-      subtitle={dotted(customerName, fluid, chargeG !== null && measured(chargeG / 1000, 'kg', 3))}
+      subtitle={dotted(customerName, describeFilling(unit))}
       badge={
         dismantledOn ? (
           <Badge label={unitText.dismantled} />

@@ -7,12 +7,12 @@ import Wrench from 'lucide-react-native/icons/wrench';
 import { useState, type ReactElement } from 'react';
 import type { IsoDate } from '@/domain/dates';
 import type { InstalledUnit } from '@/domain/installedUnit';
-import { measured } from '@/domain/sizingText';
+import { describeMass } from '@/domain/mass';
 import { common } from '@/i18n/common';
 import { formatDate } from '@/i18n/format';
 import type { Context } from '@/services/context';
 import { getCustomer } from '@/services/customers/customers';
-import { listForms, type FormSummary } from '@/services/forms/forms';
+import { listForms, type FormSummary } from '@/services/forms/formLists';
 import { found } from '@/services/found';
 import { startRepair } from '@/services/repairs/repairs';
 import { deleteUnit, findUnit } from '@/services/units/units';
@@ -97,7 +97,7 @@ function UnitView({ unit, customerName, forms }: UnitFile): ReactElement {
             { label: formText.fluid, value: unit.fluid || '—' },
             {
               label: formText.charge,
-              value: chargeG === null ? '—' : measured(chargeG / 1000, 'kg', 3),
+              value: chargeG === null ? '—' : describeMass(chargeG),
             },
             { label: dateText.lastCheckOn, value: dated(unit.lastCheckOn) },
             dismantledOn

@@ -21,9 +21,9 @@ export function matchesSearch(query: string, ...places: Place[]): RawBuilder<Sql
 /** A search word holds only letters and digits, so it has no wildcard. */
 export const inText: Place = (word) => sql`searchText glob ${`*${word}*`}`;
 
-/** A document's number holds one letter, and digits. */
+/** A document's number holds one or two letters, and digits. */
 export const inNumber: Place = (word) =>
-  /^([a-z]|\d+)$/.test(word) ? sql`instr(number, ${word.toUpperCase()})` : sql`0`;
+  /^([a-z]{1,2}|\d+)$/.test(word) ? sql`instr(number, ${word.toUpperCase()})` : sql`0`;
 
 /**
  * The customer's text, for rows with a `customerId` or a `projectId`. A rare word is looked up from its

@@ -13,13 +13,17 @@ import { line, seedProject, seedQuote } from '@tests/support/records';
 import { seedSigned, sign } from '@tests/support/signed';
 import { getCatalogue } from '../catalogue/catalogue';
 import { deleteCustomer } from '../customers/customers';
-import { getInvoicing } from '../invoices/quoteInvoicing';
+import { getInvoice } from '../invoices/invoices';
+import { getInvoicing, issueBalance } from '../invoices/quoteInvoicing';
 import { deleteProject } from '../projects/projectMoves';
 import { getProject } from '../projects/projects';
 import { getQuotePdf } from '../quotes/quoteCopies';
-import { listChecksDue, listUnits, saveUnit } from '../units/units';
+import { createQuote } from '../quotes/quotes';
+import { getRepair, startRepair } from '../repairs/repairs';
+import { listChecksDue, listProjectUnits, listUnits, saveUnit } from '../units/units';
 import { exportFluidTotals } from './fluidBalance';
-import { getForm, listAnnexes } from './forms';
+import { findForms, listAnnexes } from './formLists';
+import { getForm } from './forms';
 import { pickBlank } from './officialBlank';
 import { listReservations, startLifting } from './reservations';
 import { getFormPdf, prepareForm } from './signForm';
@@ -251,4 +255,67 @@ test('a file that is not the official blank is refused by name', async () => {
       pickBlank({ ...ctx, filePicker: createFilePicker(join(folder, name)) }),
     ).rejects.toThrow(`“${name}” is not the blank`);
   }
+});
+
+test('a form or a repair call that was begun is taken up again, until something in it is signed', async () => {
+  const { ctx } = await openDevice();
+  const { customerId } = await seedProject(ctx);
+  const projectId = await startRepair(ctx, customerId, null);
+  expect(await startRepair(ctx, customerId, null)).toBe(projectId);
+  await signBoth(ctx, await seedForm(ctx, { projectId }, commissioning));
+  const { id: unitId, equipment } = (await getRepair(ctx, projectId)).unit;
+  expect(equipment).toBe('Groupe extérieur');
+  expect(await startRepair(ctx, customerId, unitId)).not.toBe(projectId);
+
+  const sheet = await seedForm(ctx, { projectId, unitId }, commissioning);
+  expect(await seedForm(ctx, { projectId, unitId }, {})).toBe(sheet);
+  await signBoth(ctx, sheet);
+  expect(await seedForm(ctx, { projectId, unitId }, {})).not.toBe(sheet);
+  expect(await listUnits(ctx, customerId)).toHaveLength(1);
+  const found = async (search) =>
+    (await findForms(ctx, { search, limit: 9 })).map(({ number }) => number).sort();
+  expect(await found('fi-2027-0002')).toEqual(['FI-2027-0002']);
+  expect(await found('HELENE')).toEqual(['FI-2027-0001', 'FI-2027-0002', null]);
+  expect(await found('pv')).toEqual([]);
+});
+
+test('a report signed late dates the units and the balance, and a second one installs the extra work', async () => {
+  const { ctx, setTime } = await openDevice();
+  const { models } = await getCatalogue(ctx);
+  const lines = (reference) => [
+    line('2000', { modelId: models.find((model) => model.reference === reference).id }),
+  ];
+  const deposit = { kind: 'percent', percent: '30' };
+  const { quoteId, projectId, customerId } = await seedSigned(ctx, {
+    lines: lines('3MXM52A8'),
+    deposit,
+  });
+  const accept = async (date) =>
+    signBoth(
+      ctx,
+      await seedForm(ctx, { kind: 'acceptance', projectId }, { outcome: 'accepted', date }),
+    );
+  const old = await saveUnit(ctx, customerId, null, { ...NEW_UNIT, equipment: 'Ancien groupe' });
+  const choices = async () =>
+    (await listProjectUnits(ctx, projectId)).map(({ equipment }) => equipment);
+  expect(await choices()).toEqual(['Daikin 3MXM52A8', 'Ancien groupe']);
+  await signBoth(
+    ctx,
+    await seedForm(ctx, { projectId, unitId: old }, { ...commissioning, natures: ['dismantling'] }),
+  );
+  expect(await choices()).toEqual(['Daikin 3MXM52A8']);
+
+  setTime('2027-03-01T09:00:00Z');
+  await accept('20/02/2027');
+  await sign(ctx, await createQuote(ctx, projectId, { lines: lines('RXP20N9') }));
+  await accept('');
+  expect(await listUnits(ctx, customerId)).toMatchObject([
+    { dismantledOn: '2027-01-06' },
+    { equipment: 'Daikin 3MXM52A8', commissionedOn: '2027-02-20' },
+    { equipment: 'Daikin RXP20N9', commissionedOn: '2027-03-01' },
+  ]);
+  expect((await getInvoice(ctx, await issueBalance(ctx, quoteId))).document).toMatchObject({
+    issueDate: '2027-03-01',
+    completionDate: '2027-02-20',
+  });
 });

@@ -1,15 +1,16 @@
 import { sql } from 'kysely';
-import type { IsoDate } from '@/domain/dates';
-import type { AnnexKind, FormKind, FrozenForm, TypedForm } from '@/domain/forms/form';
+import type { AnnexKind, FrozenForm, TypedForm } from '@/domain/forms/form';
 import type { Nature } from '@/domain/forms/intervention';
 import { Refusal } from '@/domain/refusal';
 import { now, transact, type Context } from '../context';
 import { fromJson, toJson } from '../db/columns';
 import type { Tables } from '../db/schema';
 import { found } from '../found';
+import { isRepair } from '../projects/projectFile';
 import { getProject } from '../projects/projects';
 import { listCircuits } from '../units/circuits';
 import { findUnit } from '../units/units';
+import { listForms } from './formLists';
 import { prefill } from './prefill';
 
 const text = {
@@ -27,16 +28,6 @@ export interface StoredForm extends FormLinks {
   signed: { document: FrozenForm; pdfSha256: string } | null;
 }
 
-/** A form in a list. One with no id has not been opened yet, and prints prefilled. */
-export interface FormSummary {
-  id: string | null;
-  kind: FormKind;
-  unitId: string | null;
-  equipment: string | null;
-  number: string | null;
-  date: IsoDate | null;
-}
-
 export async function getForm(ctx: Context, id: string): Promise<StoredForm> {
   const { customerId, projectId, unitId, parentId, content, snapshot, pdfSha256 } = found(
     await ctx.db.selectFrom('forms').selectAll().where('id', '=', id).executeTakeFirst(),
@@ -52,58 +43,17 @@ export async function getOpenForm(ctx: Context, id: string): Promise<StoredForm>
   return stored;
 }
 
-export function listForms(
-  ctx: Context,
-  owner: 'projectId' | 'unitId' | 'parentId',
-  id: string,
-): Promise<FormSummary[]> {
-  return ctx.db
-    .selectFrom('forms')
-    .select([
-      'id',
-      'kind',
-      'unitId',
-      'number',
-      'date',
-      sql<string | null>`content ->> '$.typed.equipment'`.as('equipment'),
-    ])
-    .where(owner, '=', id)
-    .orderBy(sql`rowid`)
-    .execute();
-}
-
-/** A project's forms of these kinds, with one to come for each circuit that has none. */
-export async function listAnnexes(
-  ctx: Context,
-  projectId: string,
-  quoteId: string | null,
-  kinds: readonly AnnexKind[],
-): Promise<FormSummary[]> {
-  if (kinds.length === 0) return [];
-  const stored = await listForms(ctx, 'projectId', projectId);
-  const circuits = await listCircuits(ctx, projectId, quoteId);
-  return kinds.flatMap((kind) => {
-    const own = stored.filter((form) => form.kind === kind);
-    const blank: FormSummary = {
-      id: null,
-      kind,
-      unitId: null,
-      equipment: null,
-      number: null,
-      date: null,
-    };
-    const lacking = (kind === 'acceptance' ? [] : circuits)
-      .filter(({ id }) => !own.some(({ unitId }) => unitId === id))
-      .map(({ id, equipment }) => ({ ...blank, unitId: id, equipment }));
-    return own.length + lacking.length > 0 ? [...own, ...lacking] : [blank];
-  });
-}
-
 export interface NewForm {
   kind: AnnexKind;
   projectId: string | null;
+  /** Null is a unit that is not recorded yet. */
   unitId: string | null;
   quoteId?: string | null;
+}
+
+async function wasCommissioned(ctx: Context, unitId: string): Promise<boolean> {
+  const forms = await listForms(ctx, 'unitId', unitId);
+  return forms.some(({ kind, number }) => kind === 'intervention' && number !== null);
 }
 
 /** What a form would start as. It belongs to a project, to an installed unit, or to both. */
@@ -111,19 +61,14 @@ export async function planForm(
   ctx: Context,
   { kind, projectId, unitId, quoteId = null }: NewForm,
 ): Promise<FormLinks & { form: TypedForm }> {
-  const repair = await ctx.db
-    .selectFrom('repairs')
-    .select('unitId')
-    .where('projectId', '=', projectId)
-    .executeTakeFirst();
-  const id = kind === 'acceptance' ? null : (unitId ?? repair?.unitId ?? ctx.hashing.uuid());
+  const id = kind === 'acceptance' ? null : (unitId ?? ctx.hashing.uuid());
   const installed = id ? await findUnit(ctx, id) : undefined;
   const planned = projectId
     ? (await listCircuits(ctx, projectId, quoteId)).find((circuit) => circuit.id === id)
     : undefined;
-  const natures: Nature[] = repair
+  const natures: Nature[] = (await isRepair(ctx, projectId))
     ? ['maintenance']
-    : planned
+    : planned && !(await wasCommissioned(ctx, planned.id))
       ? ['assembly', 'commissioning']
       : installed?.nextCheckOn
         ? ['periodicCheck']
@@ -151,9 +96,20 @@ export async function insertForm(
   return id;
 }
 
-/** No licence is needed: a form records work that was done. */
-export function createForm(ctx: Context, start: NewForm): Promise<string> {
-  return transact(ctx, async (tx) => insertForm(tx, await planForm(tx, start)));
+/** Goes back to the same form if one was begun. No licence is needed: a form records work that was done. */
+export function startForm(ctx: Context, start: NewForm): Promise<string> {
+  return transact(ctx, async (tx) => {
+    const planned = await planForm(tx, start);
+    const begun = await tx.db
+      .selectFrom('forms')
+      .select('id')
+      .where('customerId', '=', planned.customerId)
+      .where('kind', '=', start.kind)
+      .where(sql<boolean>`projectId is ${planned.projectId} and unitId is ${planned.unitId}`)
+      .where('number', 'is', null)
+      .executeTakeFirst();
+    return begun?.id ?? insertForm(tx, planned);
+  });
 }
 
 export function saveForm(ctx: Context, id: string, form: TypedForm): Promise<void> {

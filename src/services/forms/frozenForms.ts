@@ -7,7 +7,8 @@ import { getCustomer } from '../customers/customers';
 import { getProject } from '../projects/projects';
 import { decidingQuotes } from '../units/circuits';
 import { findUnit } from '../units/units';
-import { getForm, listAnnexes, planForm, type FormLinks } from './forms';
+import { listAnnexes } from './formLists';
+import { getForm, planForm, type FormLinks } from './forms';
 
 /** An unsigned form as it would print now. */
 export async function freezeForm(

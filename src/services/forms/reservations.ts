@@ -1,7 +1,8 @@
 import type { IsoDate } from '@/domain/dates';
 import { Refusal } from '@/domain/refusal';
 import { transact, type Context } from '../context';
-import { getForm, insertForm, listForms } from './forms';
+import { listForms } from './formLists';
+import { getForm, insertForm } from './forms';
 
 const text = {
   none: { en: 'No reservation is left to lift.', fr: 'Il ne reste aucune réserve à lever.' },

@@ -1,6 +1,7 @@
 import { isOnboarded } from '@/domain/company';
 import { parseOrRefuse } from '@/domain/fields';
 import {
+  acceptsWork,
   FORMS,
   formSignerSchema,
   type FormSignature,
@@ -21,7 +22,7 @@ import { pdfName } from '../pdf';
 import type { OutgoingFile } from '../ports';
 import { moveProject } from '../projects/projectMoves';
 import { getProject, recordEvent } from '../projects/projects';
-import { applySheet } from '../units/units';
+import { applySheet, installUnits } from '../units/units';
 import { getForm, getOpenForm, type StoredForm } from './forms';
 import { freezeForm } from './frozenForms';
 import { habits } from './prefill';
@@ -79,8 +80,16 @@ async function followUp(
     learnt = { certificate: form.typed.certificate, distributor: form.typed.distributor };
   await habits.set(tx, { ...(await habits.get(tx)), ...learnt, name, role });
 
-  if (document.kind === 'intervention' && unitId)
+  if (document.kind === 'intervention' && unitId) {
     await applySheet(tx, { id: unitId, customerId, projectId }, document.values, date);
+    // A repair call on an unknown unit learns it from its first sheet.
+    await tx.db
+      .updateTable('repairs')
+      .set({ unitId })
+      .where('projectId', '=', projectId)
+      .where('unitId', 'is', null)
+      .execute();
+  }
   if (!projectId) return;
   await recordEvent(
     tx,
@@ -90,9 +99,9 @@ async function followUp(
         `${FORMS[form.kind].name[language]} ${document.number} · ${text.signed[language]}`,
     ),
   );
-  const accepted = document.kind === 'acceptance' && document.values.outcome !== 'refused';
-  if (accepted && !(await getProject(tx, projectId)).installedAt)
-    await moveProject(tx, projectId, 'installed');
+  if (!acceptsWork(document)) return;
+  await installUnits(tx, projectId, date);
+  if (!(await getProject(tx, projectId)).installedAt) await moveProject(tx, projectId, 'installed');
 }
 
 /** Numbers and freezes a form with its PDF, all or nothing. It never touches a quote. */

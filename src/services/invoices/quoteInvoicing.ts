@@ -7,6 +7,7 @@ import { remainingTotals, totalsOfRates, type Totals } from '@/domain/totals';
 import type { Message } from '@/i18n/message';
 import { now, transact, type Context } from '../context';
 import { fromJson } from '../db/columns';
+import { acceptedOn } from '../forms/acceptedOn';
 import { found } from '../found';
 import { issueInvoice } from '../issuing/issueInvoice';
 import { carryPayments } from '../payments/payments';
@@ -112,6 +113,7 @@ export async function requireRoomFor(
 export async function issueBalance(ctx: Context, quoteId: string): Promise<string> {
   const { projectId, quote, standing, cancelledIds, balance } = await getInvoicing(ctx, quoteId);
   if (!balance) throw new Refusal(text.invoiced);
+  const endedOn = await acceptedOn(ctx, projectId, quote.number);
   return issueInvoice(ctx, {
     customerId: (await getProject(ctx, projectId)).customerId,
     projectId,
@@ -119,7 +121,7 @@ export async function issueBalance(ctx: Context, quoteId: string): Promise<strin
     creditNoteOf: null,
     draft: (reference) =>
       balanceInvoice(
-        quote,
+        { ...quote, completionDate: endedOn ?? reference.issueDate },
         balance,
         standing.map(({ document }) => document),
         reference,

@@ -104,6 +104,19 @@ export async function getMedia(ctx: Context, id: string): Promise<Media> {
   );
 }
 
+export interface MediaInAlbum extends Media {
+  /** Its neighbours in its project's grid. */
+  previousId?: string;
+  nextId?: string;
+}
+
+export async function getMediaInAlbum(ctx: Context, id: string): Promise<MediaInAlbum> {
+  const media = await getMedia(ctx, id);
+  const album = await listMedia(ctx, 'projectId', media.projectId);
+  const rank = album.findIndex((each) => each.id === id);
+  return { ...media, previousId: album[rank - 1]?.id, nextId: album[rank + 1]?.id };
+}
+
 export async function saveCaption(ctx: Context, id: string, caption: string): Promise<void> {
   await ctx.db.updateTable('media').set({ caption }).where('id', '=', id).execute();
 }

@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import type { InstalledUnit } from '@/domain/installedUnit';
 import { kitLines } from '@/domain/library';
 import { getCompany } from '../company/company';
@@ -9,7 +10,7 @@ import {
   type InvoiceSummary,
   type QuoteSummary,
 } from '../documents/documentLists';
-import { listForms, type FormSummary } from '../forms/forms';
+import { listForms, type FormSummary } from '../forms/formLists';
 import { found } from '../found';
 import { listKits } from '../library/kits';
 import { getProjectFile, type ProjectFile } from '../projects/projectFile';
@@ -27,13 +28,39 @@ export interface Repair extends ProjectFile {
   sheets: FormSummary[];
 }
 
-/** A repair call is a project of its own, at the unit's site. Returns its id. */
+/** The call on the same unit in which nothing is signed yet. */
+async function findBegun(
+  ctx: Context,
+  customerId: string,
+  unitId: string | null,
+): Promise<string | undefined> {
+  const signed = ctx.db
+    .selectFrom('forms')
+    .select('projectId')
+    .where('customerId', '=', customerId)
+    .where('number', 'is not', null)
+    .where('projectId', 'is not', null);
+  const begun = await ctx.db
+    .selectFrom('repairs')
+    .innerJoin('projects', 'id', 'projectId')
+    .select('id')
+    .where('customerId', '=', customerId)
+    .where(sql<boolean>`unitId is ${unitId}`)
+    .where('status', 'in', ['survey', 'quoted'])
+    .where('id', 'not in', signed)
+    .executeTakeFirst();
+  return begun?.id;
+}
+
+/** A repair call is a project of its own, at the unit's site. Returns its id, or that of the call already begun. */
 export function startRepair(
   ctx: Context,
   customerId: string,
   unitId: string | null,
 ): Promise<string> {
   return transact(ctx, async (tx) => {
+    const begun = await findBegun(tx, customerId, unitId);
+    if (begun) return begun;
     const unit = unitId ? found(await findUnit(tx, unitId)) : null;
     const siteAddress = unit?.projectId
       ? (await getProject(tx, unit.projectId)).siteAddress

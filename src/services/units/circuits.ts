@@ -10,6 +10,8 @@ import { listSets } from '../equipment/storedSets';
 
 const MAX_OF_A_MODEL = 50;
 
+export type Circuit = UnitDetails & { id: string };
+
 /** The quotes that say what a project installs: those signed, else the one asked for, else its latest open one. */
 export async function decidingQuotes(
   ctx: Context,
@@ -42,7 +44,7 @@ export async function listCircuits(
   ctx: Context,
   projectId: string,
   quoteId: string | null = null,
-): Promise<(UnitDetails & { id: string })[]> {
+): Promise<Circuit[]> {
   const { byId } = await getCatalogue(ctx);
   const sets = (await listSets(ctx, projectId)).map(({ set }) => set);
   const quotes = await decidingQuotes(ctx, projectId, quoteId);

@@ -8,7 +8,7 @@ import { fromJson, toJson } from '../db/columns';
 import type { Tables } from '../db/schema';
 import { found } from '../found';
 import { getProject } from '../projects/projects';
-import { listCircuits } from './circuits';
+import { listCircuits, type Circuit } from './circuits';
 
 const NOTICE_DAYS = 30;
 
@@ -73,6 +73,16 @@ export async function listUnits(ctx: Context, customerId: string): Promise<Insta
   return (
     await ctx.db.selectFrom('units').selectAll().where('customerId', '=', customerId).execute()
   ).map(toUnit);
+}
+
+/** What a project's form can be about: its own circuits, then its customer's other units that are in service. */
+export async function listProjectUnits(ctx: Context, projectId: string): Promise<Circuit[]> {
+  const installed = await listUnits(ctx, (await getProject(ctx, projectId)).customerId);
+  const all = new Map<string, Circuit>();
+  for (const unit of [...(await listCircuits(ctx, projectId)), ...installed])
+    all.set(unit.id, unit);
+  for (const { id, dismantledOn } of installed) if (dismantledOn) all.delete(id);
+  return [...all.values()];
 }
 
 /** Overdue, or due within a month. The oldest first. */

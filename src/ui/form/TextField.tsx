@@ -1,6 +1,10 @@
 import { useField, useFormikContext } from 'formik';
 import { memo, useCallback, type ReactElement } from 'react';
 import { Platform, type TextInputInstance } from 'react-native';
+import { readDate } from '@/domain/typedValues';
+import { formatDate } from '@/i18n/format';
+import { dotted } from '@/i18n/message';
+import { CalendarButton } from '../CalendarButton';
 import { Input, type InputProps } from '../Input';
 import { useFormControls } from './Form';
 
@@ -62,13 +66,24 @@ export function NumberField({ signed, ...field }: Props & { signed?: boolean }):
   );
 }
 
-const datePlaceholder = { en: 'DD/MM/YYYY', fr: 'JJ/MM/AAAA' };
+const text = {
+  dateShape: { en: 'DD/MM/YYYY', fr: 'JJ/MM/AAAA' },
+  calendar: { en: 'Calendar', fr: 'Calendrier' },
+};
 
 export function DateField(field: Props): ReactElement {
+  const [{ value }, , { setValue }] = useField<string>(field.name);
   return (
     <TextField
+      end={
+        <CalendarButton
+          label={dotted(field.label, text.calendar)}
+          value={readDate(value)}
+          onPick={(date) => void setValue(formatDate(date))}
+        />
+      }
       keyboardType={WITH_SIGNS}
-      placeholder={datePlaceholder}
+      placeholder={text.dateShape}
       selectTextOnFocus
       autoCorrect={false}
       {...field}

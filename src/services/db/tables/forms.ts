@@ -64,6 +64,7 @@ export const formsSchema = [
   `CREATE INDEX forms_by_unit ON forms (unitId)`,
   `CREATE INDEX forms_by_parent ON forms (parentId)`,
   `CREATE INDEX forms_by_date ON forms (kind, date)`,
+  `CREATE INDEX forms_by_creation ON forms (createdAt, kind, number, customerId)`,
   ...frozenRows('forms', 'OLD.number IS NOT NULL'),
   `CREATE TABLE repairs (
     projectId TEXT PRIMARY KEY REFERENCES projects ON DELETE CASCADE,

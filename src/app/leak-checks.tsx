@@ -1,0 +1,1 @@
+export { LeakChecksScreen as default } from '@/features/units/LeakChecksScreen';
