@@ -1,10 +1,10 @@
 import { observer } from 'mobx-react-lite';
 import { useEffect, useId, type ReactElement } from 'react';
-import { Modal, Pressable, ScrollView, View } from 'react-native';
+import { Pressable, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { common } from '@/i18n/common';
 import { Button } from './Button';
-import { useT } from './language';
+import { Layer } from './Layer';
 import { Column } from './layout';
 import { useOverlays, type Question, type Toast } from './overlays';
 import { Text } from './Text';
@@ -16,16 +16,10 @@ const TOAST_MS = { plain: 3000, undoable: 8000 };
 
 function DialogView({ question }: { question: Question }): ReactElement {
   const styles = useStyles();
-  const t = useT();
   const { answer } = useOverlays();
   const { title, body, confirm, destructive } = question;
   return (
-    <Modal
-      transparent
-      aria-label={t(title)}
-      onRequestClose={() => answer(false)}
-      supportedOrientations={['portrait', 'landscape']}
-    >
+    <Layer label={title} onClose={() => answer(false)}>
       <View style={styles.scrim}>
         <View style={styles.dialog} testID="dialog">
           <Text role="heading" variant="title">
@@ -48,7 +42,7 @@ function DialogView({ question }: { question: Question }): ReactElement {
           </Column>
         </View>
       </View>
-    </Modal>
+    </Layer>
   );
 }
 

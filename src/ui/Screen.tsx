@@ -74,6 +74,12 @@ const useStyles = themed((colours) => ({
     paddingHorizontal: space.xs,
     backgroundColor: colours.band,
   },
-  titles: { flex: 1, minWidth: 0, minHeight: 56, justifyContent: 'center' },
+  titles: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: 56,
+    paddingVertical: space.xs,
+    justifyContent: 'center',
+  },
   first: { paddingLeft: space.m },
 }));

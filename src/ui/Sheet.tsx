@@ -1,14 +1,14 @@
 import { useIsFocused } from 'expo-router';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
-import { Modal, Pressable, View } from 'react-native';
+import { Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { common } from '@/i18n/common';
 import type { Label } from '@/i18n/message';
 import { AboveTabBarContext, Body, type BodyProps } from './Body';
 import { IconButton } from './Button';
 import { AboveKeyboard } from './keyboard';
-import { useT } from './language';
+import { Layer } from './Layer';
 import { OverlayHost } from './OverlayHost';
 import { Text } from './Text';
 import { themed, useIsWide } from './theme';
@@ -23,19 +23,11 @@ interface Props extends BodyProps {
 /** A panel over the screen, open for as long as it is rendered. It steps aside for the paywall. */
 export function Sheet({ title, onClose, ...body }: Props): ReactElement | null {
   const styles = useStyles();
-  const t = useT();
   const wide = useIsWide();
   const insets = useSafeAreaInsets();
   if (!useIsFocused()) return null;
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={t(title)}
-      onRequestClose={() => void onClose?.()}
-      supportedOrientations={['portrait', 'landscape']}
-    >
+    <Layer label={title} onClose={() => void onClose?.()}>
       <AboveKeyboard
         style={[styles.place, wide && styles.centred, { paddingTop: insets.top + space.xl }]}
       >
@@ -56,7 +48,7 @@ export function Sheet({ title, onClose, ...body }: Props): ReactElement | null {
         </View>
       </AboveKeyboard>
       <OverlayHost />
-    </Modal>
+    </Layer>
   );
 }
 

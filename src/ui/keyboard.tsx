@@ -1,6 +1,10 @@
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, type ScrollViewProps, type ViewProps } from 'react-native';
-import { KeyboardAvoidingView, KeyboardProvider } from 'react-native-keyboard-controller';
+import {
+  KeyboardAvoidingView,
+  KeyboardProvider,
+  useKeyboardState,
+} from 'react-native-keyboard-controller';
 
 export { KeyboardProvider };
 
@@ -16,3 +20,7 @@ export function FieldScroller(props: ScrollViewProps): ReactElement {
 }
 
 const styles = StyleSheet.create({ fill: { flex: 1 } });
+
+export function useKeyboardIsOpen(): boolean {
+  return useKeyboardState(({ isVisible }) => isVisible);
+}

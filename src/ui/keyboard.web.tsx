@@ -8,6 +8,8 @@ export { ScrollView as FieldScroller } from 'react-native';
 /** Lets the keyboard reach, and so scroll, a region that holds no control. */
 export const WEB_TAB_STOP = 0;
 
+export const useKeyboardIsOpen = (): boolean => false;
+
 export function AboveKeyboard({ style, ...rest }: ViewProps): ReactElement {
   return <View style={[styles.fill, style]} {...rest} />;
 }

@@ -1,12 +1,13 @@
 import { createContext, useContext } from 'react';
 import {
+  Dimensions,
   StyleSheet,
   useWindowDimensions,
   type ImageStyle,
   type TextStyle,
   type ViewStyle,
 } from 'react-native';
-import { palettes, WIDE_FROM, type Colours, type Scheme } from './tokens';
+import { palettes, TABLET_FROM, WIDE_FROM, type Colours, type Scheme } from './tokens';
 
 export const SchemeContext = createContext<Scheme>('light');
 
@@ -28,4 +29,12 @@ export function themed<const Styles extends Record<string, ViewStyle | TextStyle
 
 export function useIsWide(): boolean {
   return useWindowDimensions().width >= WIDE_FROM;
+}
+
+/** A phone stays upright: on its side, a footer such as the signature's leaves no room to read. */
+export function useCanTurn(): boolean {
+  // Unfolding a phone changes both its window and its screen.
+  useWindowDimensions();
+  const { width, height } = Dimensions.get('screen');
+  return Math.min(width, height) >= TABLET_FROM;
 }

@@ -77,6 +77,8 @@ export const size = {
 
 /** Window widths from which the sidebar shows, and a list stands beside its detail. */
 export const WIDE_FROM = 740;
+/** A tablet's shorter side, at least. */
+export const TABLET_FROM = 600;
 
 const regular = 'Barlow_400Regular';
 const bold = 'Barlow_600SemiBold';

@@ -1,5 +1,6 @@
 import { id } from '../support/tour';
 import { button, expect, field, marked, option, shown, tab, test } from './app';
+import { audit } from './steps/audit';
 import { restoreAtFirstLaunch } from './steps/backup';
 import { agree, chooseFromMenu, downloadedText, onboard, pickSet, startJob } from './steps/job';
 import { chooseFiles, picture } from './steps/pictures';
@@ -196,6 +197,7 @@ test('a grille takes the room that is picked, a label opens its section, and one
   await option(page, 'Ø400').click();
   await button(page, /^Material/).click();
   await button(page, 'Galvanised steel').click();
+  expect(await audit(page)).toEqual([]);
   await button(page, 'Use it for the whole network').click();
   await edit(page, {});
   await button(page, 'Validate network').click();

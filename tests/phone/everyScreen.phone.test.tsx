@@ -4,13 +4,16 @@ import { File, Paths } from 'expo-file-system';
 import { requestCameraPermissionsAsync } from 'expo-image-picker';
 import { router } from 'expo-router';
 import { act, fireEvent, renderRouter, screen, waitFor } from 'expo-router/testing-library';
-import { NativeModules, Platform } from 'react-native';
+import { Dimensions, NativeModules, Platform } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { openUri } from '@/platform/openUri';
 import { ports } from '@/platform/ports';
 import { applyRestore, stageRestore } from '@/services/backup/restore';
 import { openContext } from '@/services/openContext';
 import { id, TOUR } from '../support/tour';
-import { closed, patient, press } from './steps';
+import { closed, patient, press, type } from './steps';
+
+const PHONE = { width: 360, height: 740, scale: 2, fontScale: 1 };
 
 // On a phone it is a web view.
 jest.mock('@/ui/PdfPages', () => ({ __esModule: true, default: () => null }));
@@ -46,7 +49,8 @@ test('every screen opens', async () => {
   expect(failed).toEqual(['/fault?id=none']);
 });
 
-test('a finger places a grille and drags it, and a swipe there does not go back', async () => {
+test('a finger places a grille and drags it, on a page that neither turns nor swipes back', async () => {
+  Dimensions.set({ window: PHONE, screen: PHONE });
   await open(`/ducts/${id('ductNetworks', 'validatedAt is not null')}`);
   const drawing = screen.getByLabelText('Drawing');
   await fireEvent(drawing, 'layout', { nativeEvent: { layout: { width: 360, height: 480 } } });
@@ -68,6 +72,17 @@ test('a finger places a grille and drags it, and a swipe there does not go back'
   let page = drawing;
   while (!('fullScreenSwipeEnabled' in page.props)) page = page.parent;
   expect(String(page.props.fullScreenSwipeEnabled)).toBe('false');
+  expect(page.props.screenOrientation).toBe('portrait_up');
+});
+
+test('the signature pad gives way to the keyboard', async () => {
+  const usual = useKeyboardState.getMockImplementation();
+  useKeyboardState.mockImplementation((select) => select({ isVisible: true }));
+  await open(`/forms/${id('forms', `kind = 'contract'`)}/sign`);
+  expect(screen.queryByLabelText('Signature')).toBeNull();
+  useKeyboardState.mockImplementation(usual);
+  await type({ Role: 'Gérant' });
+  expect(screen.getByLabelText('Signature')).toBeTruthy();
 });
 
 test('a refused camera points to the library', async () => {

@@ -11,7 +11,6 @@ import {
   split,
   withNode,
 } from '@/domain/ducts/editing';
-import { placeLabels, type DuctLabel } from '@/domain/ducts/labels';
 import {
   extentOf,
   isGrille,
@@ -20,15 +19,14 @@ import {
   type NodeKind,
   type ServedRoom,
 } from '@/domain/ducts/network';
-import { between, distance, holds, type Point } from '@/domain/geometry';
+import { between, distance, type Point } from '@/domain/geometry';
 import type { Language } from '@/i18n/message';
 import type { Drag, Tool } from '@/ui/canvas/Gesture';
 import { Viewport } from '@/ui/canvas/Viewport';
 import { Draft } from '@/ui/Draft';
+import { DrawingLayout } from './DrawingLayout';
 
 const REACH_PX = { node: 24, section: 18, inLine: 10 };
-/** Sections shorter than this on screen leave no room for the nodes' marks. */
-const MARKS_PX = 36;
 /** The bottom ones clear the zoom buttons, and on a grid a grille's label. */
 const MARGIN_PX = { grid: { side: 36, bottom: 112 }, plan: { side: 4, bottom: 56 } };
 const MAX_UNDO = 200;
@@ -54,7 +52,7 @@ export class Designer extends Draft<DuctNetwork> implements Tool {
   past: readonly DuctNetwork[] = [];
   future: readonly DuctNetwork[] = [];
   readonly rooms: readonly ServedRoom[];
-  private readonly language: Language;
+  readonly layout: DrawingLayout;
   private changedInPanel = false;
 
   constructor(
@@ -64,7 +62,7 @@ export class Designer extends Draft<DuctNetwork> implements Tool {
   ) {
     super(network, save);
     this.rooms = rooms;
-    this.language = language;
+    this.layout = new DrawingLayout(this, language);
     this.tool = network.nodes.length > 0 ? 'select' : network.pointsPerMetre ? 'unit' : 'scale';
     makeObservable(this, {
       tool: observable,
@@ -76,9 +74,6 @@ export class Designer extends Draft<DuctNetwork> implements Tool {
       past: observableRef,
       future: observableRef,
       analysis: computed,
-      places: computed,
-      crowded: computed,
-      labels: computed,
       serve: actionBound,
       change: actionBound,
       undo: actionBound,
@@ -100,28 +95,6 @@ export class Designer extends Draft<DuctNetwork> implements Tool {
 
   get analysis(): Analysis {
     return analyse(this.network);
-  }
-
-  /** Each node's place as it is laid out. */
-  get places(): Map<number, Point> {
-    return new Map(this.network.nodes.map((node) => [node.id, this.viewport.laidOut(node)]));
-  }
-
-  /** Seen from too far for marks and labels. */
-  get crowded(): boolean {
-    const { places, network } = this;
-    const short = network.sections.filter(({ fromId, toId }) => {
-      const [from, to] = [places.get(fromId), places.get(toId)];
-      return from && to && distance(from, to) < MARKS_PX;
-    });
-    return short.length > Math.max(2, network.sections.length / 2);
-  }
-
-  get labels(): DuctLabel[] {
-    const { network, analysis, places, viewport, language } = this;
-    return this.crowded
-      ? []
-      : placeLabels(network, analysis, { places, frame: viewport.frame, language });
   }
 
   /** The room of the next supply grille: the one picked for it, else the first that has none. */
@@ -235,7 +208,7 @@ export class Designer extends Draft<DuctNetwork> implements Tool {
     } else if (tool === 'select' || tool === 'link') {
       const target: Target | undefined = section
         ? { type: 'section', id: section.id }
-        : this.labels.find((label) => holds(label, this.viewport.laidOut(point)));
+        : this.layout.labelAt(point);
       this.open(target?.type ?? null, target ?? null);
     } else if (tool === 'junction' && section) {
       const [network, id] = split(content, section, point);

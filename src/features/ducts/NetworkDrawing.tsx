@@ -46,7 +46,8 @@ const Grid = observer(function Grid({ designer }: Props): ReactElement {
 });
 
 const Network = observer(function Network({ designer }: Props): ReactElement {
-  const { network, analysis, selected, guide, viewport, places, crowded, labels } = designer;
+  const { network, analysis, selected, guide, viewport } = designer;
+  const { places, crowded, labels } = designer.layout;
   const keys = (problems: Problem[]): Set<string> =>
     new Set(problems.map(({ target }) => `${target?.type}${target?.id}`));
   const [errors, flags] = [keys(analysis.errors), keys(analysis.flags)];

@@ -1,29 +1,26 @@
 import { useField } from 'formik';
-import Minus from 'lucide-react-native/icons/minus';
 import { observer } from 'mobx-react-lite';
 import { useState, type ReactElement } from 'react';
 import { damperPa } from '@/domain/ducts/analysis';
 import { withMaterial, withSection } from '@/domain/ducts/editing';
 import { nodeName, sectionName } from '@/domain/ducts/names';
-import { drawnLengthM, type DuctSection } from '@/domain/ducts/network';
+import { drawnLengthM } from '@/domain/ducts/network';
 import { sectionSchema } from '@/domain/ducts/schemas';
-import { FITTINGS, MATERIALS, ROUND_SIZES_MM, type Fitting } from '@/domain/ducts/tables';
+import { MATERIALS, ROUND_SIZES_MM } from '@/domain/ducts/tables';
 import { keysOf } from '@/domain/keys';
 import { measured, named } from '@/domain/sizingText';
 import { formatForField } from '@/i18n/format';
-import { dotted, inEachLanguage } from '@/i18n/message';
+import { dotted } from '@/i18n/message';
 import { Button } from '@/ui/Button';
 import { CheckField, ChoiceField, SelectField } from '@/ui/form/choiceFields';
 import { Form } from '@/ui/form/Form';
 import { NumberField } from '@/ui/form/TextField';
 import { useLanguage } from '@/ui/language';
 import { Column, Inline } from '@/ui/layout';
-import { Plate } from '@/ui/Plate';
-import { Row } from '@/ui/Row';
-import { Select } from '@/ui/Select';
 import { Sheet } from '@/ui/Sheet';
 import { Text } from '@/ui/Text';
 import type { Designer } from './Designer';
+import { FittingsField } from './FittingsField';
 import { TargetFooter } from './Problems';
 import { describeFlow, describePressure, text as shared } from './text';
 
@@ -39,8 +36,6 @@ const text = {
   material: { en: 'Material', fr: 'Matériau' },
   forAll: { en: 'Use it for the whole network', fr: 'L’appliquer à tout le réseau' },
   roughness: { en: 'Roughness', fr: 'Rugosité' },
-  addFitting: { en: 'Add a fitting', fr: 'Ajouter un accessoire' },
-  removeFitting: { en: 'Remove one', fr: 'En retirer un' },
   zeta: { en: 'Extra ζ', fr: 'ζ en plus' },
   empty: {
     en: 'A field left empty follows the drawing, the grilles or the material.',
@@ -96,45 +91,6 @@ const MaterialForAll = observer(function MaterialForAll({
     />
   );
 });
-
-function Fittings(): ReactElement {
-  const [{ value: counts }, , { setValue }] = useField<DuctSection['fittings']>('fittings');
-  const zeta = (key: Fitting): ReturnType<typeof named> =>
-    named('ζ', 'ζ', measured(FITTINGS[key].zeta, '', 2));
-
-  function count(key: Fitting, by: 1 | -1): void {
-    const { [key]: before = 0, ...others } = counts;
-    void setValue(before + by > 0 ? { ...counts, [key]: before + by } : others);
-  }
-
-  return (
-    <>
-      {keysOf(counts).length > 0 && (
-        <Plate flush>
-          {keysOf(counts).map((key) => (
-            <Row
-              key={key}
-              title={inEachLanguage(
-                (language) => `${counts[key]} × ${FITTINGS[key].name[language]}`,
-              )}
-              subtitle={zeta(key)}
-              action={{ label: text.removeFitting, icon: Minus, onPress: () => count(key, -1) }}
-            />
-          ))}
-        </Plate>
-      )}
-      <Select
-        label={text.addFitting}
-        value={null}
-        options={keysOf(FITTINGS).map((value) => ({
-          value,
-          label: dotted(FITTINGS[value].name, zeta(value)),
-        }))}
-        onChange={(key) => count(key, 1)}
-      />
-    </>
-  );
-}
 
 const Results = observer(function Results({ designer, id }: Props): ReactElement | null {
   const result = designer.analysis.sections.get(id);
@@ -228,7 +184,7 @@ export function SectionSheet({ designer, id }: Props): ReactElement | null {
           options={keysOf(MATERIALS).map((value) => ({ value, label: MATERIALS[value].name }))}
         />
         <MaterialForAll designer={designer} id={id} />
-        <Fittings />
+        <FittingsField />
         <Inline>
           <NumberField fill name="zeta" label={text.zeta} />
           <NumberField

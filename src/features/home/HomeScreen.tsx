@@ -1,5 +1,6 @@
 import { Redirect, router } from 'expo-router';
 import Building from 'lucide-react-native/icons/building';
+import Eye from 'lucide-react-native/icons/eye';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import Save from 'lucide-react-native/icons/save';
 import Search from 'lucide-react-native/icons/search';
@@ -81,20 +82,18 @@ function Dashboard({
           )}
         </Plate>
       )}
-      {projects.length > 0 && (
-        <Plate title={text.quotes} flush>
-          <Cells
-            columns={4}
-            variant="figure"
-            cells={QUOTE_STATUSES.map((status) => ({
-              label: STATUSES[status].label,
-              value: String(quoteCounts[status] ?? 0),
-              testID: `count-${status}`,
-              onPress: () => router.navigate(`/documents?status=${status}`),
-            }))}
-          />
-        </Plate>
-      )}
+      <Plate title={text.quotes} flush>
+        <Cells
+          columns={4}
+          variant="figure"
+          cells={QUOTE_STATUSES.map((status) => ({
+            label: STATUSES[status].label,
+            value: String(quoteCounts[status] ?? 0),
+            testID: `count-${status}`,
+            onPress: () => router.navigate(`/documents?status=${status}`),
+          }))}
+        />
+      </Plate>
       <Plate flush>
         <Cells
           columns={wide ? 6 : 3}
@@ -122,12 +121,14 @@ function Dashboard({
       )}
       <Plate title={text.recent} flush>
         {projects.length === 0 ? (
-          <NoProjects>
-            <Button
-              label={text.example}
+          <>
+            <Row
+              icon={Eye}
+              title={text.example}
               onPress={async () => router.push(`/projects/${await loadExample(ctx)}`)}
             />
-          </NoProjects>
+            <NoProjects />
+          </>
         ) : (
           projects.map((project) => <ProjectRow key={project.id} project={project} />)
         )}

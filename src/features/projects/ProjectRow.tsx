@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import HardHat from 'lucide-react-native/icons/hard-hat';
 import Plus from 'lucide-react-native/icons/plus';
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { EXAMPLE_ID } from '@/domain/example';
 import type { ProjectStatus } from '@/domain/project';
 import { dotted, type Message } from '@/i18n/message';
@@ -73,12 +73,8 @@ export function ProjectRow({
   );
 }
 
-export function NoProjects({ children }: { children?: ReactNode }): ReactElement {
-  return (
-    <EmptyState icon={HardHat} title={text.empty} hint={text.hint}>
-      {children}
-    </EmptyState>
-  );
+export function NoProjects(): ReactElement {
+  return <EmptyState icon={HardHat} title={text.empty} hint={text.hint} />;
 }
 
 export function NewJobButton(): ReactElement {

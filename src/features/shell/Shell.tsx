@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { AboveTabBarContext } from '@/ui/Body';
 import { OverlayHost } from '@/ui/OverlayHost';
-import { themed, useIsWide } from '@/ui/theme';
+import { themed, useCanTurn, useIsWide } from '@/ui/theme';
 import { SectionBar } from './SectionBar';
 import { SECTIONS } from './sections';
 
@@ -19,6 +19,7 @@ function Sidebar(): ReactElement | null {
 
 export function Shell(): ReactElement {
   const styles = useStyles();
+  const canTurn = useCanTurn();
   return (
     <SafeAreaView edges={['left', 'right']} style={styles.shell}>
       <Sidebar />
@@ -27,6 +28,7 @@ export function Shell(): ReactElement {
           screenOptions={{
             headerShown: false,
             contentStyle: styles.ground,
+            orientation: canTurn ? 'default' : 'portrait_up',
             // From iOS 26 a swipe to the right goes back from anywhere, in the middle of a signature too.
             fullScreenGestureEnabled: false,
           }}

@@ -1,12 +1,13 @@
 import { router } from 'expo-router';
 import FileText from 'lucide-react-native/icons/file-text';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { z } from 'zod';
 import { documentTitle } from '@/domain/frozenDocument';
 import { consentsFor } from '@/domain/legal/consents';
 import { signerSchema, type Drawing } from '@/domain/signature';
 import { LineList } from '@/features/documents/LineList';
 import { AmountLine, TotalsPlate, totalsText } from '@/features/documents/TotalsPlate';
+import type { Bytes } from '@/services/ports';
 import { prepareOffer, signQuote, type Offer } from '@/services/signing/signQuote';
 import { Button } from '@/ui/Button';
 import { BLANK_DRAWING } from '@/ui/DrawingPad';
@@ -19,10 +20,12 @@ import { Plate } from '@/ui/Plate';
 import { Screen } from '@/ui/Screen';
 import { useServices } from '@/ui/services';
 import { Sheet } from '@/ui/Sheet';
-import { Text } from '@/ui/Text';
 import { useQueryOnce } from '@/ui/useQuery';
 import { useRouteId } from '@/ui/useRouteId';
 import { SignatureField } from './SignaturePad';
+
+/** Long enough for the screen to be drawn. */
+const SETTLE_MS = 100;
 
 const schema = signerSchema.extend({ drawing: z.custom<Drawing>(), consents: z.array(z.string()) });
 
@@ -38,8 +41,13 @@ const text = {
 
 function Signing({ offer }: { offer: Offer }): ReactElement {
   const ctx = useServices();
-  const [reading, setReading] = useState(false);
-  const { document, pdf } = offer;
+  const [pdf, setPdf] = useState<Bytes | null>(null);
+  // It is made while the customer reads. A failure shows when the PDF is needed.
+  useEffect(() => {
+    const timer = setTimeout(() => void offer.pdf().catch(() => undefined), SETTLE_MS);
+    return () => clearTimeout(timer);
+  }, [offer]);
+  const { document } = offer;
   const { buyer, seller, lines, totals } = document;
   const consents = consentsFor(document).map(({ key, text: words, required }) => ({
     value: key,
@@ -64,10 +72,7 @@ function Signing({ offer }: { offer: Offer }): ReactElement {
         footer={
           <>
             <AmountLine variant="title" label={totalsText.ttc} amount={totals.totalTtc} />
-            <Text variant="label" colour="muted">
-              {text.agreement}
-            </Text>
-            <SignatureField label={text.confirm} />
+            <SignatureField label={text.confirm} prompt={text.agreement} />
           </>
         }
       >
@@ -75,7 +80,7 @@ function Signing({ offer }: { offer: Offer }): ReactElement {
           lines={lines}
           header={
             <>
-              <Button label={text.read} icon={FileText} onPress={() => setReading(true)} />
+              <Button label={text.read} icon={FileText} onPress={() => offer.pdf().then(setPdf)} />
               <Plate title={document.subject}>
                 <TextField name="name" label={text.name} autoCapitalize="words" />
                 <CheckListField name="consents" options={consents} />
@@ -84,8 +89,8 @@ function Signing({ offer }: { offer: Offer }): ReactElement {
           }
           footer={<TotalsPlate {...document} />}
         />
-        {reading && (
-          <Sheet title={documentTitle(document)} scroll={false} onClose={() => setReading(false)}>
+        {pdf && (
+          <Sheet title={documentTitle(document)} scroll={false} onClose={() => setPdf(null)}>
             <PdfView bytes={pdf} />
           </Sheet>
         )}

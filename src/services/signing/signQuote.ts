@@ -35,7 +35,8 @@ export interface Offer {
   quoteId: string;
   saveCount: number;
   document: FrozenQuote;
-  pdf: Bytes;
+  /** Made once, when it is first asked for, so that the screen need not wait for it. */
+  pdf(): Promise<Bytes>;
 }
 
 export async function prepareOffer(ctx: Context, quoteId: string): Promise<Offer> {
@@ -44,7 +45,13 @@ export async function prepareOffer(ctx: Context, quoteId: string): Promise<Offer
   requireReal(quote.projectId);
   requireIssuable(quote.content);
   const document = await freezeQuote(ctx, quote);
-  return { quoteId, saveCount: quote.saveCount, document, pdf: await renderPdf(ctx, document) };
+  let made: Promise<Bytes> | undefined;
+  const pdf = (): Promise<Bytes> =>
+    (made ??= renderPdf(ctx, document).catch((error: unknown) => {
+      made = undefined;
+      throw error;
+    }));
+  return { quoteId, saveCount: quote.saveCount, document, pdf };
 }
 
 /** Locks the quote, stores its signed PDF and issues its invoice, all or nothing. Returns the invoice's id. */
@@ -60,8 +67,9 @@ export async function signQuote(
   const isTicked = ({ key }: { key: string }): boolean => signer.consents.includes(key);
   if (consents.some((consent) => consent.required && !isTicked(consent)))
     throw new Refusal(text.unticked);
+  const shownPdf = await offer.pdf();
   const evidence = {
-    shownSha256: await ctx.hashing.sha256(offer.pdf),
+    shownSha256: await ctx.hashing.sha256(shownPdf),
     consents: consents.filter(isTicked).map((consent) => consent.text),
   };
   const { projectId, number, content } = await getOpenQuote(ctx, quoteId);
@@ -85,7 +93,7 @@ export async function signQuote(
         .set({ ...contentColumns(content), status: 'signed', signedAt, signerName: name })
         .where('id', '=', quoteId)
         .execute();
-      await storeCopy(tx, quoteId, 'shown', document, offer.pdf);
+      await storeCopy(tx, quoteId, 'shown', document, shownPdf);
       await storeCopy(tx, quoteId, 'signed', signed, pdf);
       await recordEvent(tx, projectId, text.signed(number, name));
     },
