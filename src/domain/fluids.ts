@@ -76,9 +76,12 @@ export interface Filling {
   chargeG: number | null;
 }
 
+/** Cut at the kilogram, not rounded: 4.9996 t must not read as the 5 t threshold. */
 export function tCo2eOf({ fluid, gwp, chargeG }: Filling): number | null {
   const potential = knownFluid(fluid)?.gwp ?? gwp;
-  return chargeG === null || potential === null ? null : (chargeG * potential) / 1e6;
+  return chargeG === null || potential === null
+    ? null
+    : Math.floor((chargeG * potential) / 1000 + 1e-9) / 1000;
 }
 
 export interface LeakRule {

@@ -3,6 +3,7 @@ import { fileAt } from '@/platform/filePicker.node';
 import { createPorts } from '@/platform/ports.node';
 import { stageRestore } from '@/services/backup/restore';
 import { openContext } from '@/services/openContext';
+import { id } from '../support/tour';
 import { button, expect, field, marked, option, shown, tab, test } from './app';
 import { restoreAtFirstLaunch } from './steps/backup';
 import { addFreeLine, agree, confirmSignature, onboard, startJob, startQuote } from './steps/job';
@@ -86,8 +87,30 @@ test('a restore names what it replaces, and can be undone', async ({ page }) => 
   }
 });
 
+test('a browser is asked to keep the data, and drops its copy of a backup some days later', async ({
+  page,
+}) => {
+  await page.addInitScript(() => (navigator.storage.persist = async () => (window.asked = true)));
+  await onboard(page);
+  expect(await page.evaluate('asked')).toBe(true);
+  await page.goto('/backup');
+  await Promise.all([page.waitForEvent('download'), button(page, 'Back up now').click()]);
+  const hasCopy = () =>
+    page.evaluate(async () =>
+      (await Array.fromAsync((await navigator.storage.getDirectory()).keys())).includes('outgoing'),
+    );
+  expect(await hasCopy()).toBe(true);
+  await page.clock.setFixedTime(Date.now() + 4 * 86_400_000);
+  await page.reload();
+  await expect.poll(hasCopy).toBe(false);
+});
+
 test('one search finds customers, projects and documents', async ({ page }) => {
   await restoreAtFirstLaunch(page, 'tests/formats/1/backup.tar');
+  await page.goto(`/forms/${id('forms', `kind = 'acceptance'`)}`);
+  await button(page, 'Lift reservations').click();
+  await expect(button(page, 'Sign')).toBeVisible();
+  await page.goto('/');
   await button(page, 'Search').click();
   const search = field(page, 'Name, town, phone or number');
   await search.fill('HELENE villeurb');
@@ -99,6 +122,9 @@ test('one search finds customers, projects and documents', async ({ page }) => {
     /^Acceptance report PV-2027-0001/,
   ])
     await expect(button(page, name)).toBeVisible();
+  await expect(button(page, /^Intervention sheet/)).toHaveCount(0);
+  await button(page, 'Show more').click();
+  await expect(button(page, /^Intervention sheet FI-2027-0001/)).toBeVisible();
   await search.fill("%' or 1=1 zz");
   await expect(shown(page, 'Nothing found')).toBeVisible();
   await search.fill('f-2027-0002');

@@ -33,6 +33,7 @@ test('the whole job survives a reload, and calls no other server', async ({
   await field(page, 'Unit price before tax').fill('900');
   await option(page, /^10\s%/).click();
   await button(page, 'Add').click();
+  expect(requests.filter((request) => /\/(pdfs|PdfPages|xlsx)-/.test(request))).toEqual([]);
   await button(page, 'Sign').click();
   await agree(page, 'Keep these prices');
   await confirmSignature(page);
@@ -82,6 +83,7 @@ test('the whole job survives a reload, and calls no other server', async ({
   await button(page, /^F-\d{4}-0001/).click();
   await expect(button(page, 'Refund')).toBeVisible();
 
+  expect(requests.join()).toMatch(/\/pdfs-.*\/PdfPages-/);
   expect(
     requests.filter((request) => !request.replace('blob:', '').startsWith(`GET ${baseURL}/`)),
   ).toEqual([]);

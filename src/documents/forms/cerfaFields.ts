@@ -72,9 +72,7 @@ export function cerfaFields({
     // The form prints the "R-" itself.
     Equipement_Fluide: sheet.fluid.replace(/^R(?=\d)/, ''),
     Equipement_Charge: kilograms(sheet.chargeG),
-    // Cut, not rounded: 4.9996 t must not read as the 5 t threshold.
-    Equipement_teqCO2:
-      tCo2e === null ? '' : formatNumber(Math.floor(tCo2e * 1000 + 1e-9) / 1000, 'fr', 3),
+    Equipement_teqCO2: tCo2e === null ? '' : formatNumber(tCo2e, 'fr', 3),
     Autre: sheet.natures.includes('other') ? sheet.otherNature : '',
     Detecteur_ID: checked ? sheet.detector : '',
     Controle_Jour: day,

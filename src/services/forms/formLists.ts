@@ -58,6 +58,7 @@ export async function findForms(
     .select([...SUMMARY, 'name as customerName'])
     .where(sql<number>`forms.rowid`, 'in', page.orderBy('createdAt', 'desc').limit(limit))
     .orderBy('forms.createdAt', 'desc')
+    .orderBy(sql`forms.rowid`, 'desc')
     .execute();
 }
 

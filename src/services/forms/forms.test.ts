@@ -1,7 +1,7 @@
 import { writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { expect, test } from 'vitest';
-import { leakRuleOf } from '@/domain/fluids';
+import { leakRuleOf, tCo2eOf } from '@/domain/fluids';
 import { BLANK_INTERVENTION, doubtsAbout, interventionSchema } from '@/domain/forms/intervention';
 import { NEW_UNIT } from '@/domain/installedUnit';
 import { massField } from '@/domain/mass';
@@ -59,6 +59,12 @@ test.each([
     expect([months(false), months(true)]).toEqual([without, withDetection]);
   },
 );
+
+test('a tonnage just under a threshold does not read as that threshold', () => {
+  expect([7407, 7408].map((chargeG) => tCo2eOf({ fluid: 'R32', gwp: null, chargeG }))).toEqual([
+    4.999, 5,
+  ]);
+});
 
 test('quantities take g or kg, and unlikely ones are questioned', () => {
   expect(
