@@ -15,7 +15,7 @@ import { Appearance } from '@/ui/Appearance';
 import { KeyboardProvider } from '@/ui/keyboard';
 import { Overlays, OverlaysContext } from '@/ui/overlays';
 import { ServicesContext } from '@/ui/services';
-import { useAppQuery } from '@/ui/useQuery';
+import { useQuery } from '@/ui/useQuery';
 
 // The connection outlives the error boundary, so what an editor writes as it unmounts still lands.
 let started: Promise<Context> | undefined;
@@ -40,7 +40,7 @@ async function start(): Promise<Context> {
 }
 
 function Preferred({ children }: { children: ReactNode }): ReactElement | null {
-  const { data, error } = useAppQuery(preferences.get);
+  const { data, error } = useQuery(preferences.get);
   if (error) throw error;
   return data ? <Appearance chosen={data}>{children}</Appearance> : null;
 }

@@ -1,6 +1,7 @@
 import { searchWords } from '@/domain/search';
 import type { Context } from './context';
 import { listCustomers, type CustomerSummary } from './customers/customers';
+import { findHolders } from './db/search';
 import { listInvoices, listQuotes, type DocumentSummary } from './documents/documentLists';
 import { findForms, type FoundForm } from './forms/formLists';
 import { listProjects, type ProjectSummary } from './projects/projectList';
@@ -20,11 +21,12 @@ export async function searchAll(
   limit: number,
 ): Promise<Findings | null> {
   if (searchWords(search).length === 0) return null;
+  const filter = { search, limit, holders: await findHolders(ctx.db, search) };
   return {
     customers: await listCustomers(ctx, search, limit),
-    projects: await listProjects(ctx, { search, limit }),
-    quotes: await listQuotes(ctx, { search, limit }),
-    invoices: await listInvoices(ctx, { search, limit }),
-    forms: await findForms(ctx, { search, limit }),
+    projects: await listProjects(ctx, filter),
+    quotes: await listQuotes(ctx, filter),
+    invoices: await listInvoices(ctx, filter),
+    forms: await findForms(ctx, filter),
   };
 }

@@ -1,5 +1,7 @@
+import { sql } from 'kysely';
 import type { Context } from './context';
 import { fromJson, toJson } from './db/columns';
+import { UNSEEN } from './db/createDb';
 
 export interface Setting<Value> {
   /** The stored fields over the initial ones. */
@@ -9,7 +11,12 @@ export interface Setting<Value> {
 }
 
 /** A small record that exists once, kept as JSON under its key. */
-export function defineSetting<Value extends object>(key: string, initial: Value): Setting<Value> {
+export function defineSetting<Value extends object>(
+  key: string,
+  initial: Value,
+  { unseen = false } = {},
+): Setting<Value> {
+  const ending = sql.raw(unseen ? UNSEEN : '');
   return {
     async get(ctx) {
       const row = await ctx.db
@@ -23,10 +30,11 @@ export function defineSetting<Value extends object>(key: string, initial: Value)
       await ctx.db
         .replaceInto('settings')
         .values({ key, value: toJson(value) })
+        .modifyEnd(ending)
         .execute();
     },
     async clear(ctx) {
-      await ctx.db.deleteFrom('settings').where('key', '=', key).execute();
+      await ctx.db.deleteFrom('settings').where('key', '=', key).modifyEnd(ending).execute();
     },
   };
 }

@@ -1,7 +1,8 @@
-import { useIsFocused } from 'expo-router';
-import { useEffect, useRef, useState } from 'react';
+import { reaction } from 'mobx';
+import { useContext, useEffect, useRef, useState } from 'react';
 import isEqual from 'react-fast-compare';
 import type { Context } from '@/services/context';
+import { FrontContext } from './Front';
 import { useServices } from './services';
 
 export interface Query<Data> {
@@ -15,17 +16,18 @@ type Read<Args extends unknown[], Data> = (ctx: Context, ...args: Args) => Promi
 function useRead<Args extends unknown[], Data>(
   read: Read<Args, Data>,
   args: Args,
-  mode: 'live' | 'once' | 'paused',
+  mode: 'live' | 'once',
 ): Query<Data> {
   const ctx = useServices();
+  const front = useContext(FrontContext);
   const [query, setQuery] = useState<Query<Data>>({});
   const shown = useRef(query);
   const argsJson = JSON.stringify(args);
   useEffect(() => {
-    if (mode === 'paused') return;
     let latest = 0;
     async function run(): Promise<void> {
       const turn = ++latest;
+      if (mode === 'live' && !front.get()) return;
       const next = await read(ctx, ...(JSON.parse(argsJson) as Args)).then(
         (data): Query<Data> => ({ data }),
         (error: unknown) => ({ error }),
@@ -34,13 +36,15 @@ function useRead<Args extends unknown[], Data>(
       shown.current = next;
       setQuery(next);
     }
-    void run();
-    const stop = mode === 'live' ? ctx.changes.subscribe(() => void run()) : undefined;
+    const start = (): void => void run();
+    start();
+    const stops =
+      mode === 'live' ? [ctx.changes.subscribe(start), reaction(() => front.get(), start)] : [];
     return () => {
       latest = -1;
-      stop?.();
+      for (const stop of stops) stop();
     };
-  }, [ctx, read, argsJson, mode]);
+  }, [ctx, read, argsJson, mode, front]);
   return query;
 }
 
@@ -52,7 +56,7 @@ export function useQuery<Args extends unknown[], Data>(
   read: Read<Args, Data>,
   ...args: Args
 ): Query<Data> {
-  return useRead(read, args, useIsFocused() ? 'live' : 'paused');
+  return useRead(read, args, 'live');
 }
 
 /** Reads once: for what an editor starts from, and for what is costly or never changes. */
@@ -61,14 +65,6 @@ export function useQueryOnce<Args extends unknown[], Data>(
   ...args: Args
 ): Query<Data> {
   return useRead(read, args, 'once');
-}
-
-/** Like `useQuery`, for what stands above the screens. */
-export function useAppQuery<Args extends unknown[], Data>(
-  read: Read<Args, Data>,
-  ...args: Args
-): Query<Data> {
-  return useRead(read, args, 'live');
 }
 
 /** One read out of several that take the same id, so that no part of a screen arrives late and moves the rest. */

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import Search from 'lucide-react-native/icons/search';
-import { useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { keysOf } from '@/domain/keys';
 import { common } from '@/i18n/common';
 import { searchAll, type Findings } from '@/services/searchAll';
@@ -64,8 +64,8 @@ function Results({ search }: { search: string }): ReactElement {
     search,
     1 + Math.max(ROWS.first, ...Object.values(widened)),
   ).data;
-  if (!found) return <EmptyState icon={Search} {...text.start} />;
-  const rows = rowsOf(found);
+  const rows = useMemo(() => found && rowsOf(found), [found]);
+  if (!rows) return <EmptyState icon={Search} {...text.start} />;
   const groups = keysOf(rows).filter((group) => rows[group].length > 0);
   if (groups.length === 0) return <EmptyState icon={Search} {...text.none} />;
   return (

@@ -40,7 +40,7 @@ import { Sheet } from '@/ui/Sheet';
 import { useActionMenu, type MenuItem } from '@/ui/useActionMenu';
 import { NotSaved } from '@/ui/useDraft';
 import { ConditionsSheet, conditionsTitle } from './ConditionsSheet';
-import { KitOffer, useKitOffer } from './KitOffer';
+import { KitOffer, useKitOffer, type KitUses } from './KitOffer';
 import { LineSheet } from './LineSheet';
 import { MarginPlate } from './MarginPlate';
 import { MissingMentions } from './MissingMentions';
@@ -83,9 +83,8 @@ interface Props extends Omit<Parties, 'project'> {
   children?: ReactNode;
 }
 
-/** The lines and conditions of a quote, or of an invoice being typed. */
-export const ContentEditor = observer(function ContentEditor(props: Props): ReactElement | null {
-  const { id, isQuote, draft, company, customer, actions = [] } = props;
+const Editor = observer(function Editor(props: Props & { kitUses: KitUses }): ReactElement {
+  const { id, isQuote, draft, company, customer, kitUses, actions = [] } = props;
   const ctx = useServices();
   const { toast } = useOverlays();
   const [open, setOpen] = useState<Open | null>(null);
@@ -101,8 +100,6 @@ export const ContentEditor = observer(function ContentEditor(props: Props): Reac
     },
     ...props.menuItems,
   ]);
-  const priced = lines.filter(isPriced);
-  const kitUses = useKitOffer(priced);
   const subtotals = sectionTotals(lines, lineHt);
   const asksVat =
     vatTreatment === 'mainland' ||
@@ -144,9 +141,6 @@ export const ContentEditor = observer(function ContentEditor(props: Props): Reac
       <WordsSheet {...edit} line={line} />
     );
   }
-
-  // The offer stands above the lines, and would move them if it came later.
-  if (!kitUses) return null;
 
   return (
     <Screen
@@ -231,7 +225,7 @@ export const ContentEditor = observer(function ContentEditor(props: Props): Reac
               totals={totals}
               deposit={content.deposit && depositTotals(totals, content.deposit)}
             />
-            <MarginPlate lines={priced} discountHt={content.discountHt} />
+            <MarginPlate lines={lines.filter(isPriced)} discountHt={content.discountHt} />
             {props.children}
           </>
         }
@@ -256,4 +250,11 @@ export const ContentEditor = observer(function ContentEditor(props: Props): Reac
       {open !== null && typeof open === 'object' && lineSheet(open)}
     </Screen>
   );
+});
+
+/** The lines and conditions of a quote, or of an invoice being typed. */
+export const ContentEditor = observer(function ContentEditor(props: Props): ReactElement | null {
+  const kitUses = useKitOffer(props.draft.content.lines.filter(isPriced));
+  // The offer stands above the lines, and would move them if it came later.
+  return kitUses ? <Editor {...props} kitUses={kitUses} /> : null;
 });

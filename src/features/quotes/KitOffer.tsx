@@ -12,19 +12,21 @@ const text = {
   add: { en: 'Add the installation', fr: 'Ajouter la pose' },
 };
 
-type Uses = Awaited<ReturnType<typeof kitsFor>>;
+export type KitUses = Awaited<ReturnType<typeof kitsFor>>;
+
+const NONE: KitUses = [];
 
 /** The kits for a quote's equipment, until it has some labour. Undefined while they first load. */
-export function useKitOffer(lines: readonly PricedLine[]): Uses | undefined {
+export function useKitOffer(lines: readonly PricedLine[]): KitUses | undefined {
   const units = lines.some(({ kind }) => kind === 'labour')
     ? []
     : lines.flatMap(({ modelId, qty }) => (modelId ? [{ modelId, qty }] : []));
   const uses = useQuery(kitsFor, units).data;
-  return units.length === 0 ? [] : uses;
+  return units.length === 0 ? NONE : uses;
 }
 
 interface Props {
-  uses: Uses;
+  uses: KitUses;
   markupPct: Decimal;
   onAdd: (lines: OfferedLine[]) => void;
 }

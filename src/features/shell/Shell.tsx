@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { AboveTabBarContext } from '@/ui/Body';
+import { withFront } from '@/ui/Front';
 import { OverlayHost } from '@/ui/OverlayHost';
 import { themed, useCanTurn, useIsWide } from '@/ui/theme';
 import { SectionBar } from './SectionBar';
@@ -25,6 +26,7 @@ export function Shell(): ReactElement {
       <Sidebar />
       <View style={styles.main}>
         <Stack
+          screenLayout={withFront}
           screenOptions={{
             headerShown: false,
             contentStyle: styles.ground,
@@ -45,6 +47,7 @@ export function SectionTabs(): ReactElement {
   return (
     <AboveTabBarContext value={!wide}>
       <Tabs
+        screenLayout={withFront}
         tabBar={() => (wide ? null : <SectionBar />)}
         screenOptions={{ headerShown: false, sceneStyle: styles.ground }}
       >

@@ -14,13 +14,16 @@ import type { Db } from './schema';
 
 const WRITE = /^\s*(insert|update|delete|replace)\b/i;
 
+/** Ends a write that changes nothing on screen, so that no screen reads again for it. */
+export const UNSEEN = '-- unseen';
+
 /** Kysely over the SQL port. Results carry rows only: use `returning` to learn what a write touched. */
 export function createDb(sql: SqlConnection, onCommit: () => void): Db {
   let wrote = false;
   const connection: DatabaseConnection = {
     async executeQuery<Row>(query: CompiledQuery): Promise<QueryResult<Row>> {
       const rows = await sql.execute(query.sql, query.parameters as SqlValue[]);
-      wrote ||= WRITE.test(query.sql);
+      wrote ||= WRITE.test(query.sql) && !query.sql.endsWith(UNSEEN);
       return { rows: rows as Row[] };
     },
     streamQuery() {

@@ -25,16 +25,11 @@ export const inText: Place = (word) => sql`searchText glob ${`*${word}*`}`;
 export const inNumber: Place = (word) =>
   /^([a-z]{1,2}|\d+)$/.test(word) ? sql`instr(number, ${word.toUpperCase()})` : sql`0`;
 
-/**
- * The customer's text, for rows with a `customerId` or a `projectId`. A rare word is looked up from its
- * few customers. A common one is tested row by row, since the first page then fills at once.
- */
-export async function inCustomer(
-  db: Db,
-  query: string,
-  link: 'customerId' | 'projectId',
-): Promise<Place> {
-  const holders = new Map<string, string[]>();
+/** The ids of the customers who hold each rare word of a query. Several lists can share them. */
+export type Holders = Map<string, string[]>;
+
+export async function findHolders(db: Db, query: string): Promise<Holders> {
+  const holders: Holders = new Map();
   for (const word of searchWords(query)) {
     const rows = await db
       .selectFrom('customers')
@@ -48,6 +43,20 @@ export async function inCustomer(
         rows.map(({ id }) => id),
       );
   }
+  return holders;
+}
+
+/**
+ * The customer's text, for rows with a `customerId` or a `projectId`. A rare word is looked up from its
+ * few customers. A common one is tested row by row, since the first page then fills at once.
+ */
+export async function inCustomer(
+  db: Db,
+  query: string,
+  link: 'customerId' | 'projectId',
+  known?: Holders,
+): Promise<Place> {
+  const holders = known ?? (await findHolders(db, query));
   return (word) => {
     const ids = holders.get(word);
     const test: RawBuilder<SqlBool> = ids

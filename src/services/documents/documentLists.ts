@@ -3,7 +3,7 @@ import type { InvoiceKind } from '@/domain/frozenDocument';
 import type { Cents } from '@/domain/money';
 import { isExpired, type QuoteStatus } from '@/domain/quote';
 import { today, type Context } from '../context';
-import { inCustomer, inNumber, matchesSearch } from '../db/search';
+import { inCustomer, inNumber, matchesSearch, type Holders } from '../db/search';
 import type { InvoiceStatus } from '../invoices/balances';
 
 interface Summary {
@@ -33,6 +33,7 @@ interface Filter<Status> {
   status?: Status | null;
   projectId?: string;
   search?: string;
+  holders?: Holders;
   limit?: number;
 }
 
@@ -44,13 +45,14 @@ export async function listQuotes(
     projectId,
     sentBefore,
     search = '',
+    holders,
     limit = -1,
   }: Filter<QuoteStatus> & { sentBefore?: IsoDate },
 ): Promise<QuoteSummary[]> {
   let page = ctx.db
     .selectFrom('quotes')
     .select('number')
-    .where(matchesSearch(search, inNumber, await inCustomer(ctx.db, search, 'projectId')));
+    .where(matchesSearch(search, inNumber, await inCustomer(ctx.db, search, 'projectId', holders)));
   if (sentBefore) page = page.where('sentAt', '<', sentBefore);
   if (status) page = page.where('status', '=', status);
   if (projectId) page = page.where('projectId', '=', projectId);
@@ -88,6 +90,7 @@ export async function listInvoices(
     quoteId,
     dueBefore,
     search = '',
+    holders,
     limit = -1,
   }: Filter<InvoiceStatus> & { quoteId?: string; dueBefore?: IsoDate },
 ): Promise<InvoiceSummary[]> {
@@ -95,7 +98,9 @@ export async function listInvoices(
   let page = ctx.db
     .selectFrom('invoiceStates')
     .select('number')
-    .where(matchesSearch(search, inNumber, await inCustomer(ctx.db, search, 'customerId')));
+    .where(
+      matchesSearch(search, inNumber, await inCustomer(ctx.db, search, 'customerId', holders)),
+    );
   if (status) page = page.where('status', '=', status);
   if (dueBefore) page = page.where('dueDate', '<', dueBefore);
   if (projectId) page = page.where('invoiceId', 'in', ids.where('projectId', '=', projectId));

@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 import type { IsoDate } from '@/domain/dates';
 import type { AnnexKind, FormKind } from '@/domain/forms/form';
 import type { Context } from '../context';
-import { inCustomer, inNumber, matchesSearch } from '../db/search';
+import { inCustomer, inNumber, matchesSearch, type Holders } from '../db/search';
 import { listCircuits } from '../units/circuits';
 
 /** A form in a list. One with no id has not been opened yet, and prints prefilled. */
@@ -45,12 +45,19 @@ export function listForms(
 /** Those of every customer, newest first. */
 export async function findForms(
   ctx: Context,
-  { kind, search, limit }: { kind?: FormKind; search: string; limit: number },
+  {
+    kind,
+    search,
+    holders,
+    limit,
+  }: { kind?: FormKind; search: string; holders?: Holders; limit: number },
 ): Promise<FoundForm[]> {
   let page = ctx.db
     .selectFrom('forms')
     .select(sql<number>`rowid`.as('rowid'))
-    .where(matchesSearch(search, inNumber, await inCustomer(ctx.db, search, 'customerId')));
+    .where(
+      matchesSearch(search, inNumber, await inCustomer(ctx.db, search, 'customerId', holders)),
+    );
   if (kind) page = page.where('kind', '=', kind);
   return ctx.db
     .selectFrom('forms')

@@ -1,7 +1,7 @@
 import { ACTIVE_STATUSES, type Project } from '@/domain/project';
 import type { Context } from '../context';
 import { fromJson } from '../db/columns';
-import { inCustomer, inText, matchesSearch } from '../db/search';
+import { inCustomer, inText, matchesSearch, type Holders } from '../db/search';
 
 export interface ProjectSummary extends Pick<Project, 'id' | 'title' | 'status' | 'siteAddress'> {
   customerName: string;
@@ -9,6 +9,7 @@ export interface ProjectSummary extends Pick<Project, 'id' | 'title' | 'status' 
 
 interface Filter {
   search?: string;
+  holders?: Holders;
   activeOnly?: boolean;
   customerId?: string;
   limit?: number;
@@ -17,12 +18,12 @@ interface Filter {
 /** The most recently worked on first. */
 export async function listProjects(
   ctx: Context,
-  { search = '', activeOnly, customerId, limit = -1 }: Filter,
+  { search = '', holders, activeOnly, customerId, limit = -1 }: Filter,
 ): Promise<ProjectSummary[]> {
   let page = ctx.db
     .selectFrom('projects')
     .select('id')
-    .where(matchesSearch(search, inText, await inCustomer(ctx.db, search, 'customerId')));
+    .where(matchesSearch(search, inText, await inCustomer(ctx.db, search, 'customerId', holders)));
   if (activeOnly) page = page.where('status', 'in', ACTIVE_STATUSES);
   if (customerId) page = page.where('customerId', '=', customerId);
   const rows = await ctx.db

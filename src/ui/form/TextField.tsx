@@ -1,5 +1,5 @@
 import { useField, useFormikContext } from 'formik';
-import { memo, useCallback, type ReactElement } from 'react';
+import { memo, useCallback, useMemo, type ReactElement } from 'react';
 import { Platform, type TextInputInstance } from 'react-native';
 import { readDate } from '@/domain/typedValues';
 import { formatDate } from '@/i18n/format';
@@ -71,17 +71,23 @@ const text = {
   calendar: { en: 'Calendar', fr: 'Calendrier' },
 };
 
+function FieldCalendar({ name, label }: Pick<Props, 'name' | 'label'>): ReactElement {
+  const [{ value }, , { setValue }] = useField<string>(name);
+  return (
+    <CalendarButton
+      label={dotted(label, text.calendar)}
+      value={readDate(value)}
+      onPick={(date) => void setValue(formatDate(date))}
+    />
+  );
+}
+
 export function DateField(field: Props): ReactElement {
-  const [{ value }, , { setValue }] = useField<string>(field.name);
+  const { name, label } = field;
+  const calendar = useMemo(() => <FieldCalendar name={name} label={label} />, [name, label]);
   return (
     <TextField
-      end={
-        <CalendarButton
-          label={dotted(field.label, text.calendar)}
-          value={readDate(value)}
-          onPick={(date) => void setValue(formatDate(date))}
-        />
-      }
+      end={calendar}
       keyboardType={WITH_SIGNS}
       placeholder={text.dateShape}
       selectTextOnFocus

@@ -13,6 +13,7 @@ type Props<Value extends string> = Omit<ChoiceProps<Value>, 'value' | 'onChange'
 const SteadyChoice = memo(Choice, isEqual) as typeof Choice;
 const SteadySelect = memo(Select, isEqual) as typeof Select;
 const SteadyCheckbox = memo(Checkbox, isEqual);
+const SteadyCheckList = memo(CheckList, isEqual);
 
 function useBinding<Value>(name: string): {
   value: Value;
@@ -44,15 +45,13 @@ export function CheckField({
   return <SteadyCheckbox {...box} {...binding} checked={value} />;
 }
 
-/** Any number of the options. The field's value is an array. */
-export function CheckListField({
-  name,
-  options,
-}: {
-  name: string;
+interface CheckListProps {
   options: readonly Option<string>[];
-}): ReactElement {
-  const { value: checked, onChange } = useBinding<string[]>(name);
+  value: string[];
+  onChange: (value: string[]) => void;
+}
+
+function CheckList({ options, value: checked, onChange }: CheckListProps): ReactElement {
   return (
     <>
       {options.map(({ value, label }) => (
@@ -67,4 +66,12 @@ export function CheckListField({
       ))}
     </>
   );
+}
+
+/** Any number of the options. The field's value is an array. */
+export function CheckListField({
+  name,
+  options,
+}: Pick<CheckListProps, 'options'> & { name: string }): ReactElement {
+  return <SteadyCheckList options={options} {...useBinding<string[]>(name)} />;
 }
