@@ -2,7 +2,7 @@ import { insertLine, startingRate } from '@/domain/quoteEditing';
 import { isPriced, type OfferedLine, type PricedLine, type QuoteLine } from '@/domain/quoteLine';
 import { getCompany } from '../company/company';
 import { transact, type Context } from '../context';
-import { createQuote, getQuote, saveQuote } from './quotes';
+import { getQuote, insertQuote, newContent, saveQuote } from './quotes';
 
 /**
  * Puts lines in the project's latest draft, or in a new quote. They replace the lines that the same
@@ -22,8 +22,9 @@ export function addToQuote(
       .where('status', '=', 'draft')
       .orderBy('number', 'desc')
       .executeTakeFirst();
-    const id = draft?.id ?? (await createQuote(tx, projectId));
-    const { content } = await getQuote(tx, id);
+    const content = draft
+      ? (await getQuote(tx, draft.id)).content
+      : await newContent(tx, projectId);
     const company = await getCompany(tx);
     const isReplaced = (line: QuoteLine): line is PricedLine =>
       isPriced(line) && line.sourceId === sourceId;
@@ -40,14 +41,10 @@ export function addToQuote(
       return before ? { ...before, id: fresh.id, label: line.label, qty: line.qty } : fresh;
     });
     const place = replaced.length > 0 ? content.lines.findIndex(isReplaced) : content.lines.length;
-    await saveQuote(tx, id, {
-      ...content,
-      lines: insertLine(
-        content.lines.filter((line) => !isReplaced(line)),
-        place,
-        ...added,
-      ),
-    });
-    return id;
+    const kept = content.lines.filter((line) => !isReplaced(line));
+    const changed = { ...content, lines: insertLine(kept, place, ...added) };
+    if (!draft) return insertQuote(tx, projectId, changed);
+    await saveQuote(tx, draft.id, changed);
+    return draft.id;
   });
 }

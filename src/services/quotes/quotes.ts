@@ -90,13 +90,13 @@ export async function newContent(ctx: Context, projectId: string): Promise<Quote
   };
 }
 
-export function createQuote(
+/** `content` comes from `newContent`, which checks that a quote may be made. */
+export function insertQuote(
   ctx: Context,
   projectId: string,
-  start: Partial<QuoteContent> = {},
+  content: QuoteContent,
 ): Promise<string> {
   return transact(ctx, async (tx) => {
-    const content = { ...(await newContent(tx, projectId)), ...start };
     const id = tx.hashing.uuid();
     const number =
       projectId === EXAMPLE_ID
@@ -117,6 +117,16 @@ export function createQuote(
     await recordEvent(tx, projectId, text.created(number));
     return id;
   });
+}
+
+export function createQuote(
+  ctx: Context,
+  projectId: string,
+  start: Partial<QuoteContent> = {},
+): Promise<string> {
+  return transact(ctx, async (tx) =>
+    insertQuote(tx, projectId, { ...(await newContent(tx, projectId)), ...start }),
+  );
 }
 
 export function saveQuote(ctx: Context, id: string, content: QuoteContent): Promise<void> {
