@@ -56,7 +56,11 @@ function clippedAt(scale: number): string[] {
 
 /** Serious accessibility findings, and text that is clipped at 130 %. */
 export async function audit(page: Page): Promise<string[]> {
-  const { violations } = await new AxeBuilder({ page }).analyze();
+  // The app has no frames, for which the default mode opens a second page at each audit.
+  const { violations } = await new AxeBuilder({ page })
+    .setLegacyMode()
+    .options({ resultTypes: ['violations'] })
+    .analyze();
   return [
     ...violations
       .filter(({ impact }) => impact === 'serious' || impact === 'critical')
