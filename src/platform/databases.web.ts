@@ -32,9 +32,6 @@ function becomeOwningTab(): Promise<void> {
 export const databases: Databases = {
   async open(name) {
     if (!owningTab) await becomeOwningTab();
-    const connection = await openOpSqlite(name);
-    // No other tab can write, so SQLite need not look at the file again before each statement.
-    await connection.execute('PRAGMA locking_mode = EXCLUSIVE', []);
-    return connection;
+    return openOpSqlite(name);
   },
 };

@@ -87,6 +87,17 @@ test('a restore names what it replaces, and can be undone', async ({ page }) => 
   }
 });
 
+// A browser's SQLite has room for few files, and the second restore is the first to use every slot.
+test('one restore can follow another', async ({ page }) => {
+  await restoreAtFirstLaunch(page, 'tests/formats/1/backup.tar');
+  for (let round = 0; round < 3; round++) {
+    await page.goto('/backup');
+    await chooseFiles(page, 'Restore a backup', 'tests/formats/1/backup.tar');
+    await button(page, 'Replace my data').click();
+    await expect(marked(page, 'count-signed')).toHaveText('1');
+  }
+});
+
 test('a browser is asked to keep the data, and drops its copy of a backup some days later', async ({
   page,
 }) => {
